@@ -1,0 +1,28 @@
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+import { ApiError } from './ApiError.js';
+import { handleError } from './middleware/handleError.js';
+import { createRequestLogger } from './middleware/requestLogger.js';
+import { createApiRouter } from './routes.js';
+
+/**
+ * context is { config, pool, logger, clock, smsSender, paymentGateway?, pushSender? }.
+ * Routes pass it to use cases.
+ */
+export const createApp = context => {
+  const app = express();
+  app.set('etag', false);
+  app.use(createRequestLogger(context.logger));
+  app.use(helmet());
+  app.use(compression());
+  app.use(createApiRouter(context));
+  app.use(request => {
+    throw new ApiError(
+      'NOT_FOUND',
+      `No route matches ${request.method} ${request.path}`,
+    );
+  });
+  app.use(handleError);
+  return app;
+};

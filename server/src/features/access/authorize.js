@@ -1,0 +1,94 @@
+import {
+  hasConflictOfInterest,
+  hasPermission,
+  isReadPermission,
+} from '@ponthuli/domain/permissions.js';
+import { ApiError, requireRow } from '../../ApiError.js';
+import {
+  findMembershipShop,
+  findPaymentShop,
+  findShopAccess,
+} from './accessQueries.js';
+
+export const assertShopNotArchived = ({ id, archivedAt }) => {
+  if (archivedAt) {
+    throw new ApiError(
+      'SHOP_ARCHIVED',
+      `shopId=${id} is archived and read-only`,
+    );
+  }
+};
+
+/** Authorizes a staff action. Returns the actor, { userId, shopId, role }, that use cases take. */
+export const requirePermission = async (db, user, shopId, permission) => {
+  const { role, archivedAt } = requireRow(
+    await findShopAccess(db, user.id, shopId),
+    `shopId=${shopId}`,
+  );
+  if (!role) {
+    throw new ApiError(
+      'NO_SHOP_ACCESS',
+      `userId=${user.id} has no active role in shopId=${shopId}`,
+      { shopId },
+    );
+  }
+  if (!hasPermission(role, permission)) {
+    throw new ApiError(
+      'PERMISSION_DENIED',
+      `role ${role} lacks permission ${permission}`,
+    );
+  }
+  if (!isReadPermission(permission)) {
+    assertShopNotArchived({ id: shopId, archivedAt });
+  }
+  return { userId: user.id, shopId, role };
+};
+
+export const requireMembershipPermission = async (
+  db,
+  user,
+  membershipId,
+  permission,
+) => {
+  const { shopId } = requireRow(
+    await findMembershipShop(db, membershipId),
+    `membershipId=${membershipId}`,
+  );
+  return requirePermission(db, user, shopId, permission);
+};
+
+export const requirePaymentPermission = async (
+  db,
+  user,
+  paymentId,
+  permission,
+) => {
+  const { shopId } = requireRow(
+    await findPaymentShop(db, paymentId),
+    `paymentId=${paymentId}`,
+  );
+  return requirePermission(db, user, shopId, permission);
+};
+
+/** Authorizes reading a membership, payment or bill. */
+export const requireCustomerOrStaff = async (
+  db,
+  user,
+  { customerId, shopId },
+) => {
+  if (customerId !== user.id) {
+    await requirePermission(db, user, shopId, 'customer:read');
+  }
+};
+
+export const assertNoConflictOfInterest = (actor, customerId) => {
+  if (hasConflictOfInterest(actor, customerId)) {
+    throw new ApiError(
+      'PERMISSION_DENIED',
+      `manager userId=${actor.userId} is the membership's customer`,
+      {
+        context: 'ownMembership',
+      },
+    );
+  }
+};

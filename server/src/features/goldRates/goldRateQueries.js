@@ -1,0 +1,21 @@
+import { queryRow } from '../../db/query.js';
+
+export const findGoldRate = (db, shopId, date) =>
+  queryRow(db, 'SELECT * FROM gold_rates WHERE shop_id = $1 AND date = $2', [
+    shopId,
+    date,
+  ]);
+
+export const upsertGoldRate = (
+  client,
+  { shopId, date, rate22k, rate24k, setBy, setAt },
+) =>
+  queryRow(
+    client,
+    `INSERT INTO gold_rates (shop_id, date, rate_22k, rate_24k, set_by, set_at)
+     VALUES ($1, $2, $3, $4, $5, $6)
+     ON CONFLICT (shop_id, date) DO UPDATE
+       SET rate_22k = $3, rate_24k = $4, set_by = $5, set_at = $6
+     RETURNING *`,
+    [shopId, date, rate22k, rate24k, setBy, setAt],
+  );

@@ -1,0 +1,42 @@
+import { requireRow } from '../../ApiError.js';
+import { queryRows } from '../../db/query.js';
+
+/** The columns of a payment response. Use with PAYMENT_TABLES. */
+export const PAYMENT_COLUMNS = `
+  p.id, p.membership_id, p.shop_id, p.amount, p.mode, p.status, p.payment_date, p.reference,
+  p.reject_reason, p.reverse_reason, p.rate_at_payment, p.grams, p.order_id, p.checkout_url,
+  p.refund_required, p.is_paid_by_customer, p.recorded_by, p.verified_by, p.created_at,
+  p.verified_at, m.customer_id, m.holder_name, m.passbook_number, m.scheme_name, m.months,
+  (SELECT name FROM users WHERE id = p.recorded_by AND NOT p.is_paid_by_customer)
+    AS recorded_by_name,
+  (SELECT json_build_object(
+     'id', b.id, 'paymentId', b.payment_id, 'number', b.number,
+     'fileUrl', '/bills/' || b.id || '/file', 'issuedAt', b.issued_at,
+     'cancelledAt', b.cancelled_at, 'instalmentNumber', b.instalment_number,
+     'paidTotal', b.paid_total, 'gramsAccrued', b.grams_accrued, 'shopName', b.shop_name,
+     'shopAddress', b.shop_address, 'shopPhone', b.shop_phone, 'shopGstin', b.shop_gstin)
+   FROM bills b WHERE b.payment_id = p.id) AS bill`;
+
+export const PAYMENT_TABLES =
+  'payments p JOIN memberships m ON m.id = p.membership_id';
+
+export const listPaymentsByIds = (db, paymentIds) =>
+  queryRows(
+    db,
+    `SELECT ${PAYMENT_COLUMNS} FROM ${PAYMENT_TABLES}
+     WHERE p.id = ANY($1) ORDER BY p.payment_date, p.sort_key`,
+    [paymentIds],
+  );
+
+export const getPayment = async (db, paymentId) => {
+  const [payment] = await listPaymentsByIds(db, [paymentId]);
+  return requireRow(payment, `paymentId=${paymentId}`);
+};
+
+export const listMembershipPayments = (db, membershipId) =>
+  queryRows(
+    db,
+    `SELECT ${PAYMENT_COLUMNS} FROM ${PAYMENT_TABLES}
+     WHERE p.membership_id = $1 ORDER BY p.payment_date DESC, p.sort_key DESC`,
+    [membershipId],
+  );
