@@ -1,0 +1,86 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { ERROR_STATUSES } from '@ponthuli/domain/errorCodes.js';
+import { i18n } from '../locales';
+
+const flattenEntries = (node, prefix = '') =>
+  Object.entries(node).flatMap(([key, value]) =>
+    typeof value === 'string'
+      ? [[prefix + key, value]]
+      : flattenEntries(value, `${prefix}${key}.`),
+  );
+
+const getTranslations = locale =>
+  Object.fromEntries(
+    flattenEntries(i18n.getResourceBundle(locale, 'translation')),
+  );
+
+const readSource = directory =>
+  readdirSync(directory, { recursive: true })
+    .filter(
+      path => path.endsWith('.js') && !/__tests__|node_modules/.test(path),
+    )
+    .map(path => readFileSync(`${directory}/${path}`, 'utf8'))
+    .join('\n');
+
+const listMatches = (text, pattern) => [
+  ...new Set(Array.from(text.matchAll(pattern), match => match[1])),
+];
+
+const english = getTranslations('en');
+const tamil = getTranslations('ta');
+
+test('English and Tamil have the same keys', () => {
+  expect(Object.keys(tamil).sort()).toEqual(Object.keys(english).sort());
+});
+
+test('English and Tamil use the same placeholders', () => {
+  const listPlaceholders = (text = '') =>
+    listMatches(text, /{{(.+?)}}/g)
+      .sort()
+      .join();
+
+  const mismatchedKeys = Object.keys(english).filter(
+    key => listPlaceholders(english[key]) !== listPlaceholders(tamil[key]),
+  );
+
+  expect(mismatchedKeys).toEqual([]);
+});
+
+test('no Tamil text is a copy of English words', () => {
+  const hasWords = text => /[a-z]{3}/.test(text.replace(/{{.+?}}/g, ''));
+
+  expect(
+    Object.keys(english).filter(
+      key => tamil[key] === english[key] && hasWords(english[key]),
+    ),
+  ).toEqual([]);
+});
+
+test('every key in the source has a translation', () => {
+  const sections = Object.keys(
+    i18n.getResourceBundle('en', 'translation'),
+  ).join('|');
+  const keys = listMatches(
+    readSource('src') + readSource('domain'),
+    new RegExp(`'((?:${sections})\\.[\\w.]+)'`, 'g'),
+  );
+
+  expect(
+    keys.filter(key => !(key in english || `${key}_other` in english)),
+  ).toEqual([]);
+});
+
+test('every API error code has a translation', () => {
+  expect(
+    Object.keys(ERROR_STATUSES).filter(code => !english[`errors.${code}`]),
+  ).toEqual([]);
+});
+
+test('every validation code has a translation', () => {
+  const codes = listMatches(
+    readSource('domain/schemas'),
+    /'([A-Z]+(?:_[A-Z0-9]+)+)'/g,
+  );
+
+  expect(codes.filter(code => !english[`validation.${code}`])).toEqual([]);
+});

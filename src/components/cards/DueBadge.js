@@ -1,0 +1,77 @@
+import { addDays } from '@ponthuli/domain/dates.js';
+import { countOverdueInstalments } from '@ponthuli/domain/schedule.js';
+import { useTranslation } from 'react-i18next';
+import { getToday } from '../../utils/today';
+import { Badge } from '../common';
+
+const DUE_SOON_DAYS = 7;
+const STATUS_TONES = {
+  pending: 'warning',
+  closed: 'neutral',
+  rejected: 'error',
+};
+
+/** Returns "₹1,000" for exact terms and "from ₹500" for terms with a minimum. */
+export const describeInstalment = (t, { instalment, minInstalment }) =>
+  instalment
+    ? t('common.rupees', { amount: instalment })
+    : t('common.fromRupees', { amount: minInstalment });
+
+/** True if an instalment is overdue or due within DUE_SOON_DAYS. */
+export const isDueSoon = ({ nextDueDate }) =>
+  nextDueDate !== null && nextDueDate <= addDays(getToday(), DUE_SOON_DAYS);
+
+const describeActiveMembership = (t, membership, today) => {
+  const date = membership.nextDueDate;
+  const amount = describeInstalment(t, membership);
+  if (date === null) {
+    return { tone: 'warning', label: t('savings.due.awaitingVerification') };
+  }
+  if (date < today) {
+    return {
+      tone: 'error',
+      label: t('savings.due.overdue', {
+        count: countOverdueInstalments(membership, today),
+      }),
+    };
+  }
+  if (isDueSoon(membership)) {
+    return {
+      tone: 'warning',
+      label: t(date === today ? 'savings.due.today' : 'savings.due.soon', {
+        amount,
+        date,
+      }),
+    };
+  }
+  if (membership.instalmentsPending > 0) {
+    return { tone: 'warning', label: t('savings.due.pendingUntil', { date }) };
+  }
+  return { tone: 'success', label: t('savings.due.paidUntil', { date }) };
+};
+
+const describeMembership = (t, membership, today) => {
+  const { status, maturityDate } = membership;
+  if (status === 'active') {
+    return describeActiveMembership(t, membership, today);
+  }
+  if (status === 'completed') {
+    return {
+      tone: 'success',
+      label: t(
+        maturityDate <= today ? 'savings.due.matured' : 'savings.due.matures',
+        { date: maturityDate },
+      ),
+    };
+  }
+  return {
+    tone: STATUS_TONES[status],
+    label: t(`terms.membershipStatus.${status}`),
+  };
+};
+
+/** Shows what is due on a membership, or its status if nothing can be. */
+export const DueBadge = ({ membership }) => {
+  const { t } = useTranslation();
+  return <Badge {...describeMembership(t, membership, getToday())} />;
+};

@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../constants';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: {
+    color: colors.white,
+    backgroundColor: colors.teal,
+    borderColor: colors.teal,
+  },
+  outline: {
+    color: colors.teal,
+    backgroundColor: colors.white,
+    borderColor: colors.teal,
+  },
+  text: {
+    color: colors.teal,
+    backgroundColor: colors.transparent,
+    borderColor: colors.transparent,
+  },
+  danger: {
+    color: colors.white,
+    backgroundColor: colors.error,
+    borderColor: colors.error,
+  },
+  dangerOutline: {
+    color: colors.error,
+    backgroundColor: colors.white,
+    borderColor: colors.error,
+  },
+};
+
+/**
+ * With requiresNetwork, the button is disabled while offline and says so. With fill, it
+ * takes the free width of a Row.
+ */
+export const Button = ({
+  label,
+  icon,
+  variant = 'primary',
+  isLoading = false,
+  disabled = false,
+  requiresNetwork = false,
+  fill = false,
+  style,
+  ...props
+}) => {
+  const { t } = useTranslation();
+  const isUnavailable = useIsOffline() && requiresNetwork;
+  const { color, ...surfaceStyle } = VARIANTS[variant];
+
+  return (
+    <Touchable
+      disabled={disabled || isLoading || isUnavailable}
+      aria-busy={isLoading}
+      style={[styles.button, surfaceStyle, fill && styles.fill, style]}
+      {...props}
+    >
+      {isLoading && <ActivityIndicator color={color} aria-hidden />}
+      {icon && !isLoading && <Icon name={icon} size={20} color={color} />}
+      <View style={styles.labels}>
+        <AppText variant="input" weight="semiBold" color={color} align="center">
+          {label}
+        </AppText>
+        {isUnavailable && (
+          <AppText variant="caption" color={color} align="center">
+            {t('common.offline')}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+  fill: { flexGrow: 1, flexShrink: 1 },
+  labels: { flexShrink: 1 },
+});

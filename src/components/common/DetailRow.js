@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+import { colors } from '../../constants';
+import { AppText } from './AppText';
+import { Row } from './Layout';
+
+export const DetailRow = ({ label, value }) => (
+  <Row accessible spread wrap style={styles.row}>
+    <AppText color={colors.textSecondary}>{label}</AppText>
+    <AppText weight="bold" align="right" style={styles.value}>
+      {value}
+    </AppText>
+  </Row>
+);
+
+const styles = StyleSheet.create({
+  row: { rowGap: 0 },
+  value: { flexGrow: 1 },
+});

@@ -1,0 +1,66 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../../constants';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { EmptyState } from './EmptyState';
+import { getVisibleData, QueryFallback } from './QueryFallback';
+
+// FlashList's default keeps the scroll offset on the old first row, which hides new rows.
+const SCROLL_ANCHORING = { disabled: true };
+
+const getItemKey = item => item.id;
+
+const ItemSeparator = () => <View style={styles.separator} />;
+
+/**
+ * A virtualized list for a query made with definePagedQuery. emptyState holds the props of
+ * an EmptyState. Pass a stable renderItem, or every row re-renders with the screen.
+ */
+export const PagedList = ({ query, header, emptyState, ...listProps }) => {
+  const data = getVisibleData(query);
+  const items = useMemo(
+    () => data?.pages.flatMap(page => page.items) ?? [],
+    [data],
+  );
+  const refreshControl = usePullToRefresh(query);
+
+  const loadNextPage = () => {
+    if (query.hasNextPage && !query.isFetching) {
+      query.fetchNextPage();
+    }
+  };
+
+  return (
+    <FlashList
+      testID="paged-list"
+      data={items}
+      keyExtractor={getItemKey}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ItemSeparatorComponent={ItemSeparator}
+      ListHeaderComponent={
+        header ? <View style={styles.header}>{header}</View> : null
+      }
+      ListEmptyComponent={
+        data ? <EmptyState {...emptyState} /> : <QueryFallback query={query} />
+      }
+      ListFooterComponent={
+        query.isFetchingNextPage ? (
+          <ActivityIndicator color={colors.teal} style={styles.content} />
+        ) : null
+      }
+      {...listProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  separator: { height: spacing.sm },
+});

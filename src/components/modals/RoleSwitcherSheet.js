@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  selectActiveRoles,
+  selectActiveShopId,
+  setActiveShop,
+} from '../../features/session/sessionSlice';
+import { Avatar, Button, Column, Icon, IconCircle, ListRow } from '../common';
+import { Sheet } from './Sheet';
+
+export const RoleSwitcherSheet = ({ onClose }) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const staffRoles = useSelector(selectActiveRoles);
+  const activeShopId = useSelector(selectActiveShopId);
+
+  const getOptionProps = shopId => ({
+    role: 'radio',
+    'aria-checked': shopId === activeShopId,
+    trailing: (
+      <Icon
+        name={shopId === activeShopId ? 'radiobox-marked' : 'radiobox-blank'}
+      />
+    ),
+    onPress: () => {
+      onClose();
+      dispatch(setActiveShop(shopId));
+    },
+  });
+
+  const openCreateShop = () => {
+    onClose();
+    navigation.navigate('CreateShop');
+  };
+
+  return (
+    <Sheet title={t('settings.switchRole')} onClose={onClose}>
+      <Column>
+        <ListRow
+          leading={<IconCircle name="account-outline" size={44} />}
+          title={t('settings.mySavings')}
+          subtitle={t('terms.role.customer')}
+          {...getOptionProps(null)}
+        />
+        {staffRoles.map(({ shopId, shopName, shopLogoUrl, role }) => (
+          <ListRow
+            key={shopId}
+            leading={<Avatar name={shopName} imageUrl={shopLogoUrl} />}
+            title={shopName}
+            subtitle={t(`terms.role.${role}`)}
+            {...getOptionProps(shopId)}
+          />
+        ))}
+      </Column>
+      <Button
+        variant="outline"
+        icon="store-plus-outline"
+        label={t('settings.createShop')}
+        onPress={openCreateShop}
+      />
+    </Sheet>
+  );
+};

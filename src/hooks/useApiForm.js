@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+/**
+ * Creates a form that validates with a schema from domain/ and then awaits onSubmit(values).
+ * If that rejects with an API error, field errors go to their fields and any other error to
+ * submitError. errorFields maps an error code to the field that shows it.
+ */
+export const useApiForm = ({
+  schema,
+  defaultValues,
+  onSubmit,
+  errorFields = {},
+}) => {
+  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const [submitError, setSubmitError] = useState(null);
+  // A ref, because a second press can arrive before the next render.
+  const isSubmittingRef = useRef(false);
+
+  const showError = error => {
+    const fieldErrors = Object.entries(error.details?.fieldErrors ?? {});
+    fieldErrors.forEach(([name, message]) => form.setError(name, { message }));
+    if (errorFields[error.code]) {
+      form.setError(errorFields[error.code], {
+        message: error.code,
+        apiError: error,
+      });
+    } else {
+      setSubmitError(error);
+    }
+  };
+
+  /** options reaches onSubmit as its second argument, for a form with two buttons. */
+  const submitForm = async options => {
+    if (isSubmittingRef.current) {
+      return;
+    }
+    isSubmittingRef.current = true;
+    setSubmitError(null);
+    try {
+      await form.handleSubmit(values => onSubmit(values, options))();
+    } catch (error) {
+      showError(error);
+    } finally {
+      isSubmittingRef.current = false;
+    }
+  };
+
+  return { ...form, submitForm, submitError, isSubmittingRef };
+};

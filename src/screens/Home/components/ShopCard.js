@@ -1,0 +1,101 @@
+import { OPEN_STATUSES } from '@ponthuli/domain/schedule.js';
+import { useNavigation } from '@react-navigation/native';
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DueBadge, isDueSoon } from '../../../components/cards/DueBadge';
+import { GoldRateStrip } from '../../../components/cards/GoldRateStrip';
+import { MembershipProgress } from '../../../components/cards/MembershipProgress';
+import {
+  AppText,
+  Avatar,
+  Button,
+  Card,
+  Column,
+  Divider,
+  Icon,
+  Row,
+  Touchable,
+} from '../../../components/common';
+import { PayNowButton } from '../../../components/pay/PayNowButton';
+import { colors } from '../../../constants';
+
+const MembershipSection = ({ membership, shop }) => {
+  const navigation = useNavigation();
+  return (
+    <Column gap="sm">
+      <Touchable
+        onPress={() =>
+          navigation.navigate('Membership', { membershipId: membership.id })
+        }
+      >
+        <MembershipProgress membership={membership} />
+      </Touchable>
+      <Row spread wrap>
+        <DueBadge membership={membership} />
+        <PayNowButton
+          membership={membership}
+          shop={shop}
+          isHidden={!isDueSoon(membership)}
+        />
+      </Row>
+    </Column>
+  );
+};
+
+export const ShopCard = ({ shop }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isHistoryVisible, setIsHistoryVisible] = useState(false);
+  const openMemberships = shop.memberships.filter(({ status }) =>
+    OPEN_STATUSES.includes(status),
+  );
+  const pastMemberships = shop.memberships.filter(
+    ({ status }) => !OPEN_STATUSES.includes(status),
+  );
+  const memberships = isHistoryVisible
+    ? [...openMemberships, ...pastMemberships]
+    : openMemberships;
+  const openShop = () => navigation.navigate('Shop', { shopId: shop.id });
+
+  return (
+    <Card>
+      <Touchable onPress={openShop}>
+        <Row>
+          <Avatar name={shop.name} imageUrl={shop.logoUrl} />
+          <Column fill>
+            <AppText variant="heading">{shop.name}</AppText>
+            {shop.address && (
+              <AppText variant="caption" color={colors.textSecondary}>
+                {shop.address}
+              </AppText>
+            )}
+          </Column>
+          <Icon name="chevron-right" size={20} color={colors.textSecondary} />
+        </Row>
+      </Touchable>
+      <GoldRateStrip shop={shop} />
+      {memberships.map((membership, index) => (
+        <Fragment key={membership.id}>
+          {index > 0 && <Divider />}
+          <MembershipSection membership={membership} shop={shop} />
+        </Fragment>
+      ))}
+      {openMemberships.length === 0 && !shop.archivedAt && (
+        <Button
+          variant="outline"
+          label={t('savings.viewSchemes')}
+          onPress={openShop}
+        />
+      )}
+      {pastMemberships.length > 0 && !isHistoryVisible && (
+        <Button
+          variant="text"
+          label={t('savings.showPast', {
+            membershipCount: pastMemberships.length,
+          })}
+          onPress={() => setIsHistoryVisible(true)}
+        />
+      )}
+    </Card>
+  );
+};

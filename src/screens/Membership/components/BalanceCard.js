@@ -1,0 +1,83 @@
+import { formatDate } from '@ponthuli/domain/format.js';
+import { formatRupees, multiplyAmount } from '@ponthuli/domain/money.js';
+import { countUnpaidInstalments } from '@ponthuli/domain/schedule.js';
+import { useTranslation } from 'react-i18next';
+import { AppText, Column, HeroCard, Row } from '../../../components/common';
+import { colors } from '../../../constants';
+import { getToday } from '../../../utils/today';
+
+const Figure = ({ label, value }) => (
+  <Column accessible>
+    <AppText variant="caption" color={colors.textOnTeal}>
+      {label}
+    </AppText>
+    <AppText weight="bold" color={colors.white}>
+      {value}
+    </AppText>
+  </Column>
+);
+
+export const BalanceCard = ({ membership }) => {
+  const { t, i18n } = useTranslation();
+  const {
+    holderName,
+    passbookNumber,
+    paidTotal,
+    gramsAccrued,
+    instalment,
+    minInstalment,
+    status,
+  } = membership;
+  const { goldRate } = membership.shop;
+  const isGold = membership.type === 'goldWeight';
+  const isClosed = status === 'closed';
+  const unpaidAmount = multiplyAmount(
+    instalment ?? minInstalment,
+    countUnpaidInstalments(membership),
+  );
+
+  return (
+    <HeroCard>
+      <AppText color={colors.textOnTeal}>
+        {t('savings.holderWithPassbook', { holderName, passbookNumber })}
+      </AppText>
+      <AppText variant="hero" color={isGold ? colors.gold : colors.white}>
+        {isGold
+          ? t('common.grams', { grams: gramsAccrued })
+          : formatRupees(paidTotal)}
+      </AppText>
+      {gramsAccrued > 0 && goldRate && !isClosed && (
+        <AppText variant="caption" color={colors.textOnTeal}>
+          {t(
+            goldRate.date === getToday()
+              ? 'savings.worthToday'
+              : 'savings.worthAsOf',
+            {
+              amount: Math.round(
+                multiplyAmount(goldRate.rate22k, gramsAccrued),
+              ),
+              date: goldRate.date,
+            },
+          )}
+        </AppText>
+      )}
+      <Row spread wrap>
+        <Figure label={t('savings.paid')} value={formatRupees(paidTotal)} />
+        {status === 'active' && (
+          <Figure
+            label={t('savings.toPay')}
+            value={t(instalment ? 'common.rupees' : 'common.fromRupees', {
+              amount: unpaidAmount,
+            })}
+          />
+        )}
+        {!isClosed && (
+          <Figure
+            label={t('savings.matures')}
+            value={formatDate(membership.maturityDate, i18n.language)}
+          />
+        )}
+      </Row>
+    </HeroCard>
+  );
+};

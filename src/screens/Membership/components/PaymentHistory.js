@@ -1,0 +1,109 @@
+import { formatDate } from '@ponthuli/domain/format.js';
+import { formatRupees } from '@ponthuli/domain/money.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { PaymentStatusBadge } from '../../../components/cards/PaymentStatusBadge';
+import {
+  AppText,
+  Column,
+  ListCard,
+  ListRow,
+  Row,
+  Touchable,
+} from '../../../components/common';
+import { colors, spacing } from '../../../constants';
+
+const PaymentRow = ({ payment, onPress }) => {
+  const { t, i18n } = useTranslation();
+  const { amount, grams, rateAtPayment, paymentDate, mode, status } = payment;
+  const reason = {
+    rejected: payment.rejectReason,
+    reversed: payment.reverseReason,
+  }[status];
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <Row spread wrap>
+        <Column style={styles.figures}>
+          <Row gap="xs" wrap style={styles.amountLine}>
+            <AppText weight="bold">{formatRupees(amount)}</AppText>
+            {grams !== null && (
+              <AppText variant="caption" color={colors.textSecondary}>
+                {t('savings.gramsAtRate', { grams, rate: rateAtPayment })}
+              </AppText>
+            )}
+          </Row>
+          <AppText
+            variant="caption"
+            color={colors.textSecondary}
+          >{`${formatDate(paymentDate, i18n.language)} · ${t(`terms.paymentMode.${mode}`)}`}</AppText>
+        </Column>
+        <PaymentStatusBadge payment={payment} />
+      </Row>
+      {reason && (
+        <AppText variant="caption" color={colors.error}>
+          {reason}
+        </AppText>
+      )}
+    </Touchable>
+  );
+};
+
+export const PaymentHistory = ({ membership, isStaffView }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const {
+    id: membershipId,
+    payments,
+    openingInstalments,
+    openingPaidTotal,
+  } = membership;
+
+  const openPayment = ({ id: paymentId, bill }) => {
+    if (isStaffView) {
+      navigation.navigate('PaymentDetail', { paymentId });
+    } else if (bill) {
+      navigation.navigate('Bill', { membershipId, paymentId });
+    } else {
+      navigation.navigate('PaymentResult', { membershipId, paymentId });
+    }
+  };
+
+  return (
+    <>
+      <AppText role="heading" variant="heading">
+        {t('savings.payments')}
+      </AppText>
+      <ListCard>
+        {payments.map(payment => (
+          <PaymentRow
+            key={payment.id}
+            payment={payment}
+            onPress={() => openPayment(payment)}
+          />
+        ))}
+        {openingPaidTotal > 0 && (
+          <ListRow
+            title={formatRupees(openingPaidTotal)}
+            subtitle={t('savings.openingBalance', {
+              count: openingInstalments,
+            })}
+          />
+        )}
+        {payments.length === 0 && openingPaidTotal === 0 && (
+          <ListRow
+            icon="receipt-text-outline"
+            title={t('savings.noPayments')}
+            subtitle={t('savings.noPaymentsHelp')}
+          />
+        )}
+      </ListCard>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs, paddingVertical: spacing.md },
+  figures: { flexShrink: 1 },
+  amountLine: { rowGap: 0 },
+});

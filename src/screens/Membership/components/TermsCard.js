@@ -1,0 +1,79 @@
+import { calculateMembershipBonus } from '@ponthuli/domain/bonus.js';
+import { formatDate } from '@ponthuli/domain/format.js';
+import { formatRupees } from '@ponthuli/domain/money.js';
+import { formatPhone } from '@ponthuli/domain/phone.js';
+import { FUNDED_STATUSES } from '@ponthuli/domain/schedule.js';
+import { useTranslation } from 'react-i18next';
+import { describeInstalment } from '../../../components/cards/DueBadge';
+import { AppText, Card, DetailRow, Notice } from '../../../components/common';
+
+export const TermsCard = ({ membership, isStaffView }) => {
+  const { t, i18n } = useTranslation();
+  const {
+    shop,
+    holderName,
+    customerPhone,
+    nomineeName,
+    type,
+    months,
+    startDate,
+    dueDay,
+    bonusRule,
+    status,
+  } = membership;
+  const expectedBonus = FUNDED_STATUSES.includes(status)
+    ? calculateMembershipBonus(membership)
+    : 0;
+
+  return (
+    <>
+      <AppText role="heading" variant="heading">
+        {t('savings.details')}
+      </AppText>
+      <Card>
+        {!isStaffView && (
+          <DetailRow label={t('savings.shop')} value={shop.name} />
+        )}
+        <DetailRow label={t('savings.holder')} value={holderName} />
+        {isStaffView && customerPhone && (
+          <DetailRow
+            label={t('common.mobileNumber')}
+            value={formatPhone(customerPhone)}
+          />
+        )}
+        {nomineeName && (
+          <DetailRow label={t('savings.nominee')} value={nomineeName} />
+        )}
+        <DetailRow
+          label={t('savings.schemeType')}
+          value={t(`terms.schemeType.${type}`)}
+        />
+        <DetailRow
+          label={t('savings.instalment')}
+          value={`${describeInstalment(t, membership)} × ${months}`}
+        />
+        {startDate && (
+          <DetailRow
+            label={t('savings.started')}
+            value={formatDate(startDate, i18n.language)}
+          />
+        )}
+        {dueDay && (
+          <DetailRow
+            label={t('savings.dueDay')}
+            value={t('savings.dueDayValue', { dueDay })}
+          />
+        )}
+        {expectedBonus > 0 && (
+          <DetailRow
+            label={t('savings.expectedBonus')}
+            value={formatRupees(expectedBonus)}
+          />
+        )}
+        {bonusRule && (
+          <Notice tone="gold" icon="gift-outline" message={bonusRule} />
+        )}
+      </Card>
+    </>
+  );
+};

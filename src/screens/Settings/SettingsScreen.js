@@ -1,0 +1,121 @@
+import { formatPhone } from '@ponthuli/domain/phone.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import appConfig from '../../../app.json';
+import { InvitationCards } from '../../components/cards/InvitationCards';
+import {
+  AppText,
+  Avatar,
+  Card,
+  ListCard,
+  ListRow,
+  Screen,
+} from '../../components/common';
+import { LanguageToggle } from '../../components/common/LanguageToggle';
+import { RoleSwitcherSheet } from '../../components/modals/RoleSwitcherSheet';
+import { colors } from '../../constants';
+import { useConfirm } from '../../context/ConfirmContext';
+import { useRevokeOtherTokensMutation } from '../../features/session/sessionApi';
+import {
+  useSignOut,
+  useStaffRole,
+  useUser,
+} from '../../features/session/sessionHooks';
+import { useAction } from '../../hooks/useAction';
+import { showSuccess } from '../../utils/messages';
+
+export const SettingsScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const user = useUser();
+  const staffRole = useStaffRole();
+  const confirmAction = useConfirm();
+  const { signOutUser, isSigningOut } = useSignOut();
+  const [revokeOtherTokens] = useRevokeOtherTokensMutation();
+  const [isRoleSwitcherOpen, setIsRoleSwitcherOpen] = useState(false);
+
+  const confirmSignOut = (title, message) =>
+    confirmAction({
+      icon: 'logout',
+      title,
+      message,
+      confirmLabel: t('settings.signOut'),
+    });
+
+  const signOutThisPhone = async () => {
+    if (
+      await confirmSignOut(
+        t('settings.signOutTitle'),
+        t('settings.signOutMessage'),
+      )
+    ) {
+      await signOutUser();
+    }
+  };
+
+  const [signOutOtherPhones] = useAction(async () => {
+    if (
+      await confirmSignOut(
+        t('settings.signOutOthers'),
+        t('settings.signOutOthersMessage'),
+      )
+    ) {
+      await revokeOtherTokens().unwrap();
+      showSuccess(t('settings.signedOutOthers'));
+    }
+  });
+
+  return (
+    <Screen title={t('settings.title')}>
+      <ListCard>
+        <ListRow
+          leading={<Avatar name={user.name} />}
+          title={user.name}
+          subtitle={formatPhone(user.phone)}
+          onPress={() => navigation.navigate('Profile')}
+        />
+        <ListRow
+          icon="swap-horizontal"
+          title={t('settings.switchRole')}
+          subtitle={
+            staffRole
+              ? `${staffRole.shopName} · ${t(`terms.role.${staffRole.role}`)}`
+              : t('terms.role.customer')
+          }
+          onPress={() => setIsRoleSwitcherOpen(true)}
+        />
+      </ListCard>
+      <InvitationCards />
+      <Card>
+        <AppText variant="label">{t('settings.language')}</AppText>
+        <LanguageToggle />
+      </Card>
+      <ListCard>
+        <ListRow
+          icon="logout"
+          title={t('settings.signOut')}
+          disabled={isSigningOut}
+          onPress={signOutThisPhone}
+        />
+        <ListRow
+          icon="cellphone-lock"
+          title={t('settings.signOutOthers')}
+          onPress={signOutOtherPhones}
+        />
+        <ListRow
+          icon="delete-outline"
+          iconTone="error"
+          title={t('settings.deleteData')}
+          onPress={() => navigation.navigate('DeleteData')}
+        />
+      </ListCard>
+      <AppText
+        variant="caption"
+        color={colors.textSecondary}
+        align="center"
+      >{`${t('common.appName')} ${appConfig.expo.version}`}</AppText>
+      {isRoleSwitcherOpen && (
+        <RoleSwitcherSheet onClose={() => setIsRoleSwitcherOpen(false)} />
+      )}
+    </Screen>
+  );
+};
