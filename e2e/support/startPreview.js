@@ -1,0 +1,94 @@
+import { once } from 'node:events';
+import express from 'express';
+import { DEMO_LOGINS } from '../../dev/seed/demoLogins.js';
+import { seedDemoData } from '../../dev/seed/seedDemoData.js';
+import { fetchBody } from '../../dev/testing/apiClient.js';
+import { createTestUser } from '../../dev/testing/fixtures.js';
+import { startTestServer } from '../../dev/testing/startTestServer.js';
+import {
+  serializeSession,
+  SESSION_STORAGE_KEY,
+} from '../../dev/testing/storedSession.js';
+import { PREVIEW_DIRECTORY, PROJECT_DIRECTORY } from './buildPreview.js';
+import { launchBrowser } from './launchBrowser.js';
+
+const VIEWPORT_HEIGHTS = { 320: 640, 390: 800 };
+
+const servePreview = async () => {
+  const app = express();
+  app.get('/dev/preview/index.bundle', (request, response) =>
+    response.sendFile('index.js', { root: PREVIEW_DIRECTORY }),
+  );
+  app.use(
+    express.static(`${PROJECT_DIRECTORY}dev/preview/public`),
+    express.static(PREVIEW_DIRECTORY),
+  );
+  const httpServer = app.listen(0, '127.0.0.1');
+  await once(httpServer, 'listening');
+  return httpServer;
+};
+
+/** Returns the first demo shop, shaped as createTestShop returns one, and its customer. */
+const signInDemoUsers = async server => {
+  const users = {};
+  for (const [role, { phone, name }] of Object.entries(DEMO_LOGINS)) {
+    users[role] = await createTestUser(server, { phone, name });
+  }
+  const { customer, ...staff } = users;
+  const shop = await fetchBody(
+    staff.owner.get(`/shops/${staff.owner.staffRoles[0].shopId}`),
+  );
+  return { shop: { ...shop, ...staff }, customer };
+};
+
+/** Starts a seeded server, the built preview and Chromium. */
+export const startPreview = async () => {
+  const server = await startTestServer();
+  await seedDemoData(server.context);
+  const httpServer = await servePreview();
+  const origin = `http://127.0.0.1:${httpServer.address().port}`;
+  const browser = await launchBrowser();
+
+  /** Opens the app on a new phone: signed out, as user, or as user in the staff role of shop. */
+  const openApp = async ({ user, shop, locale = 'en', width = 390 } = {}) => {
+    const session = {
+      token: user?.token,
+      user: user && (await fetchBody(user.get('/me'))),
+      activeShopId: shop?.id,
+      locale,
+    };
+    const page = await browser.newPage({
+      viewport: { width, height: VIEWPORT_HEIGHTS[width] },
+      storageState: {
+        origins: [
+          {
+            origin,
+            localStorage: [
+              { name: SESSION_STORAGE_KEY, value: serializeSession(session) },
+            ],
+          },
+        ],
+      },
+    });
+    await page.addInitScript(
+      `window.previewApiUrl = ${JSON.stringify(server.baseUrl)}`,
+    );
+    await page.goto(origin);
+    await page.waitForFunction('window.navigationRef?.isReady()');
+    return page;
+  };
+
+  const stopPreview = async () => {
+    await browser.close();
+    httpServer.close();
+    await server.stopServer();
+  };
+
+  return {
+    server,
+    browser,
+    ...(await signInDemoUsers(server)),
+    openApp,
+    stopPreview,
+  };
+};
