@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { colors, spacing } from '../../constants';
+import { AppText, Card, Column, IconButton, Row, Touchable } from '../common';
+import { describeRateDate } from './GoldRateStrip';
+
+const RateFigure = ({ purity, date, rate }) => {
+  const { t } = useTranslation();
+  return (
+    <Column style={styles.figure}>
+      <AppText variant="caption" color={colors.textSecondary}>
+        {describeRateDate(t, purity, date)}
+      </AppText>
+      <AppText variant="heading" color={colors.goldText}>
+        {t('common.ratePerGram', { rate })}
+      </AppText>
+    </Column>
+  );
+};
+
+/** Shows a shop's latest rate, which may be null, and opens its history. onEdit adds a button. */
+export const GoldRateCard = ({ shopId, goldRate, onEdit }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Card style={styles.card}>
+      <Column fill>
+        {goldRate ? (
+          <Touchable
+            accessibilityHint={t('goldRates.history')}
+            onPress={() => navigation.navigate('RateHistory', { shopId })}
+            style={styles.figures}
+          >
+            <Row wrap>
+              <RateFigure
+                purity="22K"
+                date={goldRate.date}
+                rate={goldRate.rate22k}
+              />
+              <RateFigure
+                purity="24K"
+                date={goldRate.date}
+                rate={goldRate.rate24k}
+              />
+            </Row>
+          </Touchable>
+        ) : (
+          <AppText color={colors.textSecondary}>
+            {t('common.rateNotSet')}
+          </AppText>
+        )}
+      </Column>
+      {onEdit && (
+        <IconButton
+          icon="pencil-outline"
+          variant="tint"
+          label={t('goldRates.edit')}
+          onPress={onEdit}
+        />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+  figures: { justifyContent: 'center' },
+  figure: { flexGrow: 1, flexShrink: 1 },
+});
