@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { MANUAL_MODES, MAX_VERIFY_BATCH_SIZE } from '../paymentRules.js';
+import {
+  MANUAL_MODES,
+  MAX_VERIFY_BATCH_SIZE,
+  PAYMENT_MODES,
+  PAYMENT_STATUSES,
+} from '../paymentRules.js';
 import { MAX_MONTHS } from '../schedule.js';
 import {
   amountSchema,
@@ -11,13 +16,13 @@ import {
   makeOptional,
 } from './fields.js';
 
-const referenceSchema = makeOptional(createLineSchema(100));
+const referenceSchema = createLineSchema(100);
 
 export const recordPaymentSchema = z.object({
   membershipId: idSchema,
   amount: amountSchema,
   mode: createEnumSchema(MANUAL_MODES),
-  reference: referenceSchema,
+  reference: makeOptional(referenceSchema),
   paymentDate: dateSchema.optional(),
 });
 
@@ -29,7 +34,13 @@ export const recordPaymentBatchSchema = recordPaymentSchema.extend({
   }),
 });
 
-export const verifyPaymentSchema = z.object({ reference: referenceSchema });
+export const verifyPaymentSchema = z.object({
+  reference: makeOptional(referenceSchema),
+});
+
+export const verifyOnlinePaymentSchema = z.object({
+  reference: referenceSchema,
+});
 
 export const verifyPaymentBatchSchema = z.object({
   shopId: idSchema,
@@ -37,4 +48,17 @@ export const verifyPaymentBatchSchema = z.object({
     .array(idSchema)
     .min(1, 'REQUIRED')
     .max(MAX_VERIFY_BATCH_SIZE, 'TOO_MANY'),
+});
+
+export const verifyQueueFiltersSchema = z.object({
+  shopId: idSchema,
+  recordedBy: idSchema.optional(),
+  isPaidByCustomer: z.stringbool().optional(),
+});
+
+export const paymentFiltersSchema = verifyQueueFiltersSchema.extend({
+  status: createEnumSchema(PAYMENT_STATUSES).optional(),
+  date: dateSchema.optional(),
+  mode: createEnumSchema(PAYMENT_MODES).optional(),
+  schemeId: idSchema.optional(),
 });

@@ -30,6 +30,12 @@ CREATE INDEX payments_membership_index ON payments (membership_id);
 CREATE INDEX payments_shop_date_index ON payments (shop_id, payment_date, sort_key);
 CREATE INDEX payments_pending_index ON payments (shop_id, payment_date, sort_key)
   WHERE status = 'pending';
+CREATE INDEX payments_unsuccessful_index ON payments (shop_id, status, payment_date, sort_key)
+  WHERE status IN ('rejected', 'failed', 'reversed');
+CREATE INDEX payments_collector_index ON payments (recorded_by, shop_id, payment_date, sort_key)
+  WHERE NOT is_paid_by_customer;
+CREATE INDEX payments_reference_index ON payments (shop_id, lower(reference))
+  WHERE reference IS NOT NULL;
 CREATE UNIQUE INDEX payments_order_index ON payments (order_id) WHERE order_id IS NOT NULL;
 
 CREATE TABLE idempotency_keys (

@@ -1,6 +1,7 @@
 import { insertAuditEvents } from '../audit/auditQueries.js';
 import { findGoldRate } from '../goldRates/goldRateQueries.js';
 import { recalculateMembership } from '../memberships/recalculateMemberships.js';
+import { assertBelowCashLimit } from './cashLimit.js';
 import {
   assertAmountAccepted,
   assertInstalmentsPayable,
@@ -33,6 +34,9 @@ export const createPendingPayments = async (
   const { amount, mode, paymentDate, instalmentCount } = input;
   assertInstalmentsPayable(membership, instalmentCount);
   assertAmountAccepted(membership, amount);
+  if (mode === 'cash') {
+    await assertBelowCashLimit(client, membership, input);
+  }
 
   const payment = {
     ...input,

@@ -1,4 +1,7 @@
-import { createTextSchema } from '@ponthuli/domain/schemas/fields.js';
+import {
+  createEnumSchema,
+  createTextSchema,
+} from '@ponthuli/domain/schemas/fields.js';
 import { z } from 'zod';
 import { ApiError } from '../../ApiError.js';
 import { runInTransaction } from '../../db/transaction.js';
@@ -9,14 +12,34 @@ import {
   saveIdempotentResult,
 } from './idempotencyQueries.js';
 
-const headersSchema = z.object({ 'idempotency-key': createTextSchema(200) });
-
-/** Identifies a request by its user, Idempotency-Key header, route and parsed input. */
-export const parseIdempotency = (request, input) => ({
-  userId: request.user.id,
-  key: parseInput(headersSchema, request.headers)['idempotency-key'],
-  requestHash: hashText(JSON.stringify([request.route.path, input])),
+const headersSchema = z.object({
+  'idempotency-key': createTextSchema(200),
+  'idempotency-replay': createEnumSchema(['allow', 'reject']).optional(),
 });
+
+/**
+ * Identifies a request by its user, Idempotency-Key header, route and parsed input. A client
+ * that cannot tell a retry from a new payment sends "Idempotency-Replay: reject".
+ */
+export const parseIdempotency = (request, input) => {
+  const headers = parseInput(headersSchema, request.headers);
+  return {
+    userId: request.user.id,
+    key: headers['idempotency-key'],
+    requestHash: hashText(JSON.stringify([request.route.path, input])),
+    isReplayRejected: headers['idempotency-replay'] === 'reject',
+  };
+};
+
+const assertReplayable = (storedKey, { requestHash, isReplayRejected }) => {
+  if (isReplayRejected || !storedKey.requestHash.equals(requestHash)) {
+    throw new ApiError(
+      'IDEMPOTENCY_KEY_REUSED',
+      `Idempotency-Key already created paymentIds=${storedKey.paymentIds}`,
+      { savedAt: storedKey.createdAt },
+    );
+  }
+};
 
 /**
  * Runs createPayments(client), which returns payment ids, in a transaction and at most
@@ -33,13 +56,8 @@ export const createPaymentsOnce = (
       idempotency,
       clock.getNow(),
     );
-    if (!storedKey.requestHash.equals(idempotency.requestHash)) {
-      throw new ApiError(
-        'IDEMPOTENCY_KEY_REUSED',
-        'Idempotency-Key was already used with a different request',
-      );
-    }
     if (storedKey.paymentIds.length > 0) {
+      assertReplayable(storedKey, idempotency);
       return { paymentIds: storedKey.paymentIds, isReplay: true };
     }
     const paymentIds = await createPayments(client);

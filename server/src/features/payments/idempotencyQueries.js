@@ -7,7 +7,7 @@ export const lockIdempotencyKey = (client, { userId, key, requestHash }, now) =>
     `INSERT INTO idempotency_keys AS k (user_id, key, request_hash, created_at)
      VALUES ($1, $2, $3, $4)
      ON CONFLICT (user_id, key) DO UPDATE SET created_at = k.created_at
-     RETURNING request_hash, payment_ids`,
+     RETURNING request_hash, payment_ids, created_at`,
     [userId, key, requestHash, now],
   );
 

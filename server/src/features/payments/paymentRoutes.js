@@ -1,9 +1,17 @@
 import {
+  dateSchema,
+  reasonInputSchema,
+} from '@ponthuli/domain/schemas/fields.js';
+import {
+  paymentFiltersSchema,
   recordPaymentBatchSchema,
   recordPaymentSchema,
   verifyPaymentBatchSchema,
   verifyPaymentSchema,
+  verifyQueueFiltersSchema,
 } from '@ponthuli/domain/schemas/payments.js';
+import { z } from 'zod';
+import { createPageSchema, sortKeySchema } from '../../pagination.js';
 import { parseInput } from '../../validation.js';
 import {
   requireCustomerOrStaff,
@@ -11,10 +19,20 @@ import {
   requirePaymentPermission,
   requirePermission,
 } from '../access/authorize.js';
+import { rejectPayment, reversePayment } from './cancelPayment.js';
 import { parseIdempotency } from './idempotency.js';
+import { getVerifyQueue, listPayments } from './listPayments.js';
+import { listPaymentFlags } from './paymentFlagQueries.js';
 import { getPayment } from './paymentQueries.js';
 import { recordPayments } from './recordPayments.js';
-import { verifyPaymentsAsStaff } from './verifyPayments.js';
+import {
+  verifyPaymentAsStaff,
+  verifyPaymentsAsStaff,
+} from './verifyPayments.js';
+
+const pageSchema = createPageSchema(z.tuple([dateSchema, sortKeySchema]));
+const paymentListSchema = pageSchema.extend(paymentFiltersSchema.shape);
+const verifyQueueSchema = pageSchema.extend(verifyQueueFiltersSchema.shape);
 
 export const registerPaymentRoutes = ({ router }, context) => {
   const { pool } = context;
@@ -35,6 +53,32 @@ export const registerPaymentRoutes = ({ router }, context) => {
     );
   };
 
+  const createListHandler = (schema, getPage) => async (request, response) => {
+    const filters = parseInput(schema, request.query);
+    const actor = await requirePermission(
+      pool,
+      request.user,
+      filters.shopId,
+      'customer:read',
+    );
+    response.json(await getPage(pool, actor, filters));
+  };
+
+  const createReviewHandler =
+    (schema, reviewPayment) => async (request, response) => {
+      const paymentId = request.params.id;
+      const input = parseInput(schema, request.body);
+      const actor = await requirePaymentPermission(
+        pool,
+        request.user,
+        paymentId,
+        'payment:verify',
+      );
+      response.json(
+        await reviewPayment(context, actor, { ...input, paymentId }),
+      );
+    };
+
   router.post('/payments', async (request, response) => {
     const [payment] = await recordRequestedPayments(
       request,
@@ -51,10 +95,21 @@ export const registerPaymentRoutes = ({ router }, context) => {
     response.status(201).json({ items });
   });
 
+  router.get('/payments', createListHandler(paymentListSchema, listPayments));
+
+  router.get(
+    '/verify-queue',
+    createListHandler(verifyQueueSchema, getVerifyQueue),
+  );
+
   router.get('/payments/:id', async (request, response) => {
     const payment = await getPayment(pool, request.params.id);
     await requireCustomerOrStaff(pool, request.user, payment);
-    response.json(payment);
+    // A flag would tell a customer that another customer used the same reference.
+    const hasFlags =
+      payment.status === 'pending' && payment.customerId !== request.user.id;
+    const flags = hasFlags ? await listPaymentFlags(pool, payment.id) : [];
+    response.json({ ...payment, flags });
   });
 
   router.post('/payments/verify', async (request, response) => {
@@ -73,19 +128,18 @@ export const registerPaymentRoutes = ({ router }, context) => {
     });
   });
 
-  router.post('/payments/:id/verify', async (request, response) => {
-    const { id } = request.params;
-    const { reference } = parseInput(verifyPaymentSchema, request.body);
-    const actor = await requirePaymentPermission(
-      pool,
-      request.user,
-      id,
-      'payment:verify',
-    );
-    const [payment] = await verifyPaymentsAsStaff(context, actor, {
-      paymentIds: [id],
-      reference,
-    });
-    response.json(payment);
-  });
+  router.post(
+    '/payments/:id/verify',
+    createReviewHandler(verifyPaymentSchema, verifyPaymentAsStaff),
+  );
+
+  router.post(
+    '/payments/:id/reject',
+    createReviewHandler(reasonInputSchema, rejectPayment),
+  );
+
+  router.post(
+    '/payments/:id/reverse',
+    createReviewHandler(reasonInputSchema, reversePayment),
+  );
 };

@@ -1,4 +1,4 @@
-import { queryRows } from '../../db/query.js';
+import { queryRow, queryRows } from '../../db/query.js';
 
 /** Inserts paymentCount identical pending payments and returns their ids. */
 export const insertPendingPayments = async (client, payment, paymentCount) => {
@@ -24,3 +24,24 @@ export const insertPendingPayments = async (client, payment, paymentCount) => {
   );
   return rows.map(row => row.id);
 };
+
+/**
+ * Serializes cash entries across a customer's memberships in a shop. An advisory lock cannot
+ * deadlock with a transaction that updates the customer's row before their memberships.
+ */
+export const lockCustomerCash = (client, { shopId, customerId }) =>
+  queryRows(client, 'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
+    `cash:${shopId}:${customerId}`,
+  ]);
+
+/** Sums pending and verified cash on membership, and from its customer on paymentDate. */
+export const sumCustomerCash = (client, membership, paymentDate) =>
+  queryRow(
+    client,
+    `SELECT coalesce(sum(p.amount) FILTER (WHERE m.id = $3), 0) AS membership_total,
+       coalesce(sum(p.amount) FILTER (WHERE p.payment_date = $4), 0) AS daily_total
+     FROM memberships m JOIN payments p ON p.membership_id = m.id
+     WHERE m.shop_id = $1 AND m.customer_id = $2
+       AND p.mode = 'cash' AND p.status IN ('pending', 'verified')`,
+    [membership.shopId, membership.customerId, membership.id, paymentDate],
+  );

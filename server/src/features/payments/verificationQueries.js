@@ -16,7 +16,7 @@ export const lockPayments = (client, shopId, paymentIds) =>
   queryRows(
     client,
     `SELECT p.id, p.membership_id, p.amount, p.mode, p.status, p.payment_date, p.rate_at_payment,
-       (SELECT rate_22k FROM gold_rates WHERE shop_id = p.shop_id AND date = p.payment_date)
+       p.grams, (SELECT rate_22k FROM gold_rates WHERE shop_id = p.shop_id AND date = p.payment_date)
          AS rate_on_payment_date
      FROM payments p WHERE p.id = ANY($2) AND p.shop_id = $1
      ORDER BY p.payment_date, p.sort_key FOR NO KEY UPDATE`,
