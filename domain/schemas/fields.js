@@ -3,6 +3,7 @@
 import { z } from 'zod';
 import { MAX_AMOUNT, MIN_AMOUNT, roundDecimal } from '../money.js';
 import { normalizePhone } from '../phone.js';
+import { MAX_MONTHS } from '../schedule.js';
 
 // PostgreSQL cannot store NUL or an unpaired surrogate.
 const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/u;
@@ -70,6 +71,13 @@ export const amountSchema = createDecimalSchema({
   max: MAX_AMOUNT,
   decimalPlaces: 2,
   errorCode: 'INVALID_AMOUNT',
+});
+
+export const totalSchema = createDecimalSchema({
+  min: 0,
+  max: MAX_AMOUNT * MAX_MONTHS,
+  decimalPlaces: 2,
+  errorCode: 'INVALID_TOTAL',
 });
 
 export const dateSchema = z.iso

@@ -157,6 +157,7 @@ export const MEMBERSHIP_DETAIL = {
   ...MEMBERSHIP,
   customerPhone: USER.phone,
   settlement: null,
+  corrections: [],
   payments: [PAYMENT],
   shop: SHOP,
 };

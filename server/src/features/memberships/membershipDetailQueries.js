@@ -12,7 +12,11 @@ export const getMembershipWithSettlement = async (db, membershipId) =>
             'gramsAccrued', t.grams_accrued, 'rate22k', t.rate_22k,
             'bonusAmount', t.bonus_amount, 'invoiceNumber', t.invoice_number,
             'note', t.note, 'closedAt', t.closed_at)
-          FROM settlements t WHERE t.membership_id = m.id AND t.cancelled_at IS NULL) AS settlement
+          FROM settlements t WHERE t.membership_id = m.id AND t.cancelled_at IS NULL) AS settlement,
+         (SELECT coalesce(json_agg(json_build_object(
+            'action', n.action, 'reason', n.reason, 'createdAt', n.created_at
+          ) ORDER BY n.id DESC), '[]')
+          FROM membership_notes n WHERE n.membership_id = m.id) AS corrections
        FROM memberships m JOIN users u ON u.id = m.customer_id
        WHERE m.id = $1`,
       [membershipId],
