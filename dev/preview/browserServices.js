@@ -27,7 +27,9 @@ export const pdfRenderer = {
 export const otpListener = { listenForOtp: () => () => {} };
 
 export const notificationService = {
-  requestPermission: async () => false,
+  hasPermission: async () => window.Notification?.permission === 'granted',
+  requestPermission: async () =>
+    (await window.Notification?.requestPermission()) === 'granted',
   getPushToken: async () => null,
   showNotification: async ({ title, body }) =>
     console.info(`Notification: ${title}: ${body}`),

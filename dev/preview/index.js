@@ -6,6 +6,7 @@ import { navigationRef } from '../../src/navigation/navigationRef';
 import { createHttpClient } from '../../src/services/httpClient';
 import * as browserComponents from './browserComponents';
 import * as browserServices from './browserServices';
+import { readPickedFile } from './readPickedFile';
 
 // The native projects bundle the same files.
 const FONTS = {
@@ -22,11 +23,10 @@ const FONTS = {
 const baseURL = window.previewApiUrl ?? process.env.EXPO_PUBLIC_API_URL;
 window.navigationRef = navigationRef;
 
-const adapters = {
-  httpClient: createHttpClient({ baseURL }),
-  ...browserServices,
-  ...browserComponents,
-};
+const httpClient = createHttpClient({ baseURL });
+httpClient.interceptors.request.use(readPickedFile);
+
+const adapters = { httpClient, ...browserServices, ...browserComponents };
 
 loadFonts(FONTS).then(() =>
   registerRootComponent(() => <App adapters={adapters} />),

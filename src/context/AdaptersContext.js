@@ -10,8 +10,9 @@ import { createContext, useContext } from 'react';
  *                      Both also resolve when the user cancels.
  * pdfRenderer          renderPdf(html) resolves to the URI of a temporary A4 PDF
  * otpListener          listenForOtp(onCode) returns a function that stops listening
- * notificationService  requestPermission() resolves to a boolean; getPushToken() to a token or
- *                      null; showNotification({ id, title, body, data }); dismissNotifications();
+ * notificationService  hasPermission() and requestPermission() resolve to a boolean;
+ *                      getPushToken() to a token or null;
+ *                      showNotification({ id, title, body, data }); dismissNotifications();
  *                      addTapListener(onTap) returns a function that removes it, and calls
  *                      onTap(data), also for the tap that launched the app;
  *                      setBackgroundPolling(isEnabled)

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { appStatusReducer } from '../features/appStatus/appStatusSlice';
+import { notificationsReducer } from '../features/notifications/notificationsSlice';
 import { sessionReducer } from '../features/session/sessionSlice';
 import { api } from './api';
 import { createSessionListener } from './sessionListener';
@@ -19,6 +20,7 @@ export const createAppStore = adapters => {
     reducer: {
       api: api.reducer,
       appStatus: appStatusReducer,
+      notifications: notificationsReducer,
       session: persistReducer(SESSION_PERSIST_CONFIG, sessionReducer),
     },
     middleware: getDefaultMiddleware =>

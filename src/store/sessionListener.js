@@ -1,6 +1,7 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
 import { REHYDRATE } from 'redux-persist';
 import { markAppReady } from '../features/appStatus/appStatusSlice';
+import { stopNotificationDelivery } from '../features/notifications/systemNotifications';
 import {
   deleteCacheEntries,
   isStaffEntry,
@@ -29,7 +30,7 @@ const restoreOfflineCache = async ({ getState, dispatch }) => {
 };
 
 /** Keeps the language, the offline cache and stored files consistent with the session. */
-export const createSessionListener = ({ fileStorage }) => {
+export const createSessionListener = ({ fileStorage, notificationService }) => {
   const listener = createListenerMiddleware();
 
   listener.startListening({
@@ -63,6 +64,7 @@ export const createSessionListener = ({ fileStorage }) => {
       await Promise.all([
         deleteCacheEntries(() => true),
         fileStorage.deleteAllFiles(),
+        stopNotificationDelivery(notificationService),
       ]);
     },
   });

@@ -20,6 +20,7 @@ export const createMockAdapters = () => ({
   pdfRenderer: { renderPdf: jest.fn(async () => 'file:///cache/print.pdf') },
   otpListener: { listenForOtp: jest.fn(() => () => {}) },
   notificationService: {
+    hasPermission: jest.fn(async () => true),
     requestPermission: jest.fn(async () => true),
     getPushToken: jest.fn(async () => null),
     showNotification: jest.fn(async () => {}),

@@ -11,6 +11,7 @@ import { MembershipMenu } from '../Closing/components/MembershipMenu';
 import { SettlementCard } from '../Closing/components/SettlementCard';
 import { JoinRequestActions } from '../Customers/components/JoinRequestActions';
 import { BalanceCard } from './components/BalanceCard';
+import { CorrectionList } from './components/CorrectionList';
 import { InstalmentCard } from './components/InstalmentCard';
 import { PaymentHistory } from './components/PaymentHistory';
 import { TermsCard } from './components/TermsCard';
@@ -33,11 +34,13 @@ export const MembershipScreen = ({ navigation, route }) => {
     const canPay = isStaffView
       ? countPayableInstalments(membership) > 0
       : canPayFromApp(membership, membership.shop);
+    const canClose =
+      membership.status === 'completed' && isPermitted('membership:write');
     return (
       <Row gap="sm">
         <Button
           variant="outline"
-          fill={!canPay}
+          fill={!canPay && !canClose}
           label={t('savings.bills')}
           onPress={() => navigation.navigate('Bills', { membershipId })}
         />
@@ -48,6 +51,15 @@ export const MembershipScreen = ({ navigation, route }) => {
             label={t('savings.recordPayment')}
             onPress={() =>
               navigation.navigate('RecordPayment', { membershipId })
+            }
+          />
+        )}
+        {canClose && (
+          <Button
+            fill
+            label={t('closing.titles.CloseMembership')}
+            onPress={() =>
+              navigation.navigate('CloseMembership', { membershipId })
             }
           />
         )}
@@ -104,6 +116,9 @@ export const MembershipScreen = ({ navigation, route }) => {
             </>
           )}
           <TermsCard membership={membership} isStaffView={isStaffView} />
+          {membership.corrections.length > 0 && (
+            <CorrectionList corrections={membership.corrections} />
+          )}
         </>
       )}
     </QueryScreen>

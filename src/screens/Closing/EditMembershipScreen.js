@@ -1,0 +1,38 @@
+import { editMembershipSchema } from '@ponthuli/domain/schemas/corrections.js';
+import { useTranslation } from 'react-i18next';
+import { NumberField, TextField } from '../../components/forms';
+import { useEditMembershipMutation } from '../../features/closing/closingApi';
+import { CorrectionForm } from './components/CorrectionForm';
+import { MembershipLoader } from './components/MembershipLoader';
+
+const EditMembershipForm = ({ membership }) => {
+  const { t } = useTranslation();
+  const [editMembership] = useEditMembershipMutation();
+  const { holderName, nomineeName, dueDay } = membership;
+  return (
+    <CorrectionForm
+      membership={membership}
+      title={t('closing.titles.EditMembership')}
+      schema={editMembershipSchema}
+      defaultValues={{ holderName, nomineeName, dueDay }}
+      saveChange={editMembership}
+    >
+      <TextField
+        name="holderName"
+        label={t('savings.holder')}
+        autoCapitalize="words"
+      />
+      <TextField
+        name="nomineeName"
+        label={t('savings.nominee')}
+        isOptional
+        autoCapitalize="words"
+      />
+      <NumberField name="dueDay" label={t('savings.dueDay')} />
+    </CorrectionForm>
+  );
+};
+
+export const EditMembershipScreen = () => (
+  <MembershipLoader Form={EditMembershipForm} />
+);

@@ -1,0 +1,48 @@
+import { openingBalanceSchema } from '@ponthuli/domain/schemas/corrections.js';
+import { useTranslation } from 'react-i18next';
+import { AmountField, NumberField } from '../../components/forms';
+import { useCorrectOpeningBalanceMutation } from '../../features/closing/closingApi';
+import { CorrectionForm, ReasonField } from './components/CorrectionForm';
+import { MembershipLoader } from './components/MembershipLoader';
+
+const OpeningBalanceForm = ({ membership }) => {
+  const { t } = useTranslation();
+  const [correctOpeningBalance] = useCorrectOpeningBalanceMutation();
+  const { openingInstalments, openingPaidTotal, openingGrams } = membership;
+  return (
+    <CorrectionForm
+      membership={membership}
+      title={t('closing.titles.OpeningBalance')}
+      help={t('closing.openingHelp')}
+      schema={openingBalanceSchema}
+      defaultValues={{
+        openingInstalments,
+        openingPaidTotal,
+        openingGrams,
+        reason: '',
+      }}
+      saveChange={correctOpeningBalance}
+    >
+      <NumberField
+        name="openingInstalments"
+        label={t('closing.openingInstalments')}
+      />
+      <AmountField
+        name="openingPaidTotal"
+        label={t('closing.openingPaidTotal')}
+      />
+      {membership.type === 'goldWeight' && (
+        <NumberField
+          name="openingGrams"
+          label={t('closing.openingGrams')}
+          inputMode="decimal"
+        />
+      )}
+      <ReasonField />
+    </CorrectionForm>
+  );
+};
+
+export const OpeningBalanceScreen = () => (
+  <MembershipLoader Form={OpeningBalanceForm} />
+);

@@ -1,0 +1,108 @@
+import { formatPhone } from '@ponthuli/domain/phone.js';
+import { reasonInputSchema } from '@ponthuli/domain/schemas/fields.js';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CustomerRow } from '../../components/cards/CustomerRow';
+import {
+  AppText,
+  Button,
+  PagedList,
+  Screen,
+  SearchBar,
+} from '../../components/common';
+import { FormDialog } from '../../components/modals/FormDialog';
+import { colors } from '../../constants';
+import { useTransferMembershipMutation } from '../../features/closing/closingApi';
+import { useGetCustomersInfiniteQuery } from '../../features/customers/customersApi';
+import { showError, showSuccess } from '../../utils/messages';
+import { ReasonField } from './components/CorrectionForm';
+import { MembershipLoader } from './components/MembershipLoader';
+
+const TransferMembershipForm = ({ membership }) => {
+  const { id: membershipId, shopId, customerId, passbookNumber } = membership;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [search, setSearch] = useState();
+  const [recipient, setRecipient] = useState(null);
+  const query = useGetCustomersInfiniteQuery({ shopId, search });
+  const [transferMembership] = useTransferMembershipMutation();
+
+  const renderCustomer = useCallback(
+    ({ item }) => (
+      <CustomerRow
+        customer={item}
+        onPress={() =>
+          item.id === customerId
+            ? showError({ code: 'SAME_CUSTOMER' })
+            : setRecipient(item)
+        }
+      />
+    ),
+    [customerId],
+  );
+
+  const submitTransfer = async ({ reason }) => {
+    await transferMembership({
+      membershipId,
+      customerId: recipient.id,
+      reason,
+    }).unwrap();
+    showSuccess(t('closing.saved'));
+    navigation.goBack();
+  };
+
+  return (
+    <Screen
+      query={query}
+      title={t('closing.titles.TransferMembership')}
+      isScrollable={false}
+      footer={
+        <Button
+          variant="outline"
+          icon="plus"
+          label={t('closing.addCustomer')}
+          onPress={() => navigation.navigate('CustomerEditor')}
+        />
+      }
+    >
+      <PagedList
+        query={query}
+        header={
+          <>
+            <AppText color={colors.textSecondary}>
+              {t('closing.transferHelp', { passbookNumber })}
+            </AppText>
+            <SearchBar placeholder={t('common.search')} onSearch={setSearch} />
+          </>
+        }
+        renderItem={renderCustomer}
+        emptyState={{
+          icon: 'account-search-outline',
+          title: t('closing.noCustomer'),
+          message: t('closing.noCustomerHelp'),
+        }}
+      />
+      {recipient && (
+        <FormDialog
+          icon="account-switch-outline"
+          title={t('closing.transferTitle', { name: recipient.name })}
+          message={t('closing.transferMessage', {
+            phone: formatPhone(recipient.phone),
+          })}
+          confirmLabel={t('closing.transfer')}
+          schema={reasonInputSchema}
+          defaultValues={{ reason: '' }}
+          onSubmit={submitTransfer}
+          onClose={() => setRecipient(null)}
+        >
+          <ReasonField />
+        </FormDialog>
+      )}
+    </Screen>
+  );
+};
+
+export const TransferMembershipScreen = () => (
+  <MembershipLoader Form={TransferMembershipForm} />
+);
