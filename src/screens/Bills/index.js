@@ -1,1 +1,4 @@
-export const billScreens = {};
+import { BillScreen } from './BillScreen';
+import { BillsScreen } from './BillsScreen';
+
+export const billScreens = { Bill: BillScreen, Bills: BillsScreen };

@@ -1,0 +1,14 @@
+import { getInitials } from '../format.js';
+import { formatPhone } from '../phone.js';
+
+export const joinParts = parts => parts.filter(Boolean).join(' · ');
+
+/** Returns the shop's name and contact lines for the top of a document. */
+export const buildShopHeading = ({ name, address, phone, gstin }, t) => ({
+  name,
+  initials: getInitials(name),
+  lines: [
+    joinParts([address, phone && formatPhone(phone)]),
+    gstin && t('documents.gstin', { gstin }),
+  ].filter(Boolean),
+});
