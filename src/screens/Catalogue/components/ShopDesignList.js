@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { PagedList } from '../../../components/common';
+import { useGetDesignsInfiniteQuery } from '../../../features/catalogue/catalogueApi';
+import { KIND_ICONS } from '../designDisplay';
+import { DesignCard } from './DesignCard';
+import { DesignGrid } from './DesignGrid';
+
+const renderBanner = ({ item }) => <DesignCard design={item} isBanner />;
+
+/** A shop's new arrivals or current offers, as customers see them. */
+export const ShopDesignList = ({ shopId, kind, header }) => {
+  const { t } = useTranslation();
+  const query = useGetDesignsInfiniteQuery({ shopId, kind });
+  const emptyState = {
+    icon: KIND_ICONS[kind],
+    title: t(`catalogue.${kind}.empty`),
+    message: t(`catalogue.${kind}.emptyHelp`),
+    action: {
+      label: t('catalogue.checkAgain'),
+      variant: 'outline',
+      isLoading: query.isFetching,
+      onPress: query.refetch,
+    },
+  };
+  const listProps = { query, header, emptyState };
+
+  return kind === 'offer' ? (
+    <PagedList renderItem={renderBanner} {...listProps} />
+  ) : (
+    <DesignGrid {...listProps} />
+  );
+};
