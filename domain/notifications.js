@@ -9,9 +9,10 @@ export const renderNotification = ({ type, parameters, shopName }, locale) => {
     return { title: parameters.title, body: parameters.body };
   }
   const t = getTranslator(locale);
+  const roleName = parameters.role && t(`terms.role.${parameters.role}`);
   const options = {
     context: parameters.context,
-    replace: { ...parameters, shopName },
+    replace: { ...parameters, shopName, roleName },
   };
   return {
     title: t(`messages.${type}.title`, options),
