@@ -12,3 +12,8 @@ export const goldRateSchema = z
     path: ['rate24k'],
     error: 'RATE_24K_TOO_LOW',
   });
+
+export const goldRateFilterSchema = z.object({
+  shopId: idSchema,
+  endDate: dateSchema.optional(),
+});

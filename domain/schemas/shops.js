@@ -1,11 +1,11 @@
 import { z } from 'zod';
+import { normalizeShopPhone } from '../shopPhone.js';
 import {
   addressSchema,
   booleanSchema,
   imageUrlSchema,
   makeOptional,
   nameSchema,
-  phoneSchema,
   stringSchema,
 } from './fields.js';
 
@@ -13,10 +13,13 @@ const compactCodeSchema = stringSchema.overwrite(text =>
   text.replace(/\s/g, '').toUpperCase(),
 );
 
-export const shopCodeSchema = compactCodeSchema.regex(
-  /^[A-Z0-9]{6}$/,
-  'INVALID_SHOP_CODE',
-);
+const shopPhoneSchema = stringSchema
+  .refine(text => normalizeShopPhone(text) !== null, 'INVALID_SHOP_PHONE')
+  .transform(normalizeShopPhone);
+
+export const shopCodeSchema = z.object({
+  code: compactCodeSchema.regex(/^[A-Z0-9]{6}$/, 'INVALID_SHOP_CODE'),
+});
 
 export const shopSchema = z.object({
   name: nameSchema,
@@ -24,7 +27,7 @@ export const shopSchema = z.object({
   gstin: makeOptional(
     compactCodeSchema.regex(/^[A-Z0-9]{15}$/, 'INVALID_GSTIN'),
   ),
-  phone: makeOptional(phoneSchema),
+  phone: makeOptional(shopPhoneSchema),
   address: makeOptional(addressSchema),
   upiId: makeOptional(
     stringSchema

@@ -3,8 +3,11 @@ import { createEnumSchema, idSchema, phoneSchema } from './fields.js';
 
 export const ASSIGNABLE_ROLES = ['manager', 'collector'];
 
-export const inviteStaffSchema = z.object({
+export const staffRoleSchema = z.object({
+  role: createEnumSchema(ASSIGNABLE_ROLES),
+});
+
+export const inviteStaffSchema = staffRoleSchema.extend({
   shopId: idSchema,
   phone: phoneSchema,
-  role: createEnumSchema(ASSIGNABLE_ROLES),
 });

@@ -1,1 +1,7 @@
-export const goldRateScreens = {};
+import { GoldRateEditorScreen } from './GoldRateEditorScreen';
+import { RateHistoryScreen } from './RateHistoryScreen';
+
+export const goldRateScreens = {
+  GoldRateEditor: GoldRateEditorScreen,
+  RateHistory: RateHistoryScreen,
+};

@@ -1,10 +1,20 @@
-import { queryRow } from '../../db/query.js';
+import { queryRow, queryRows } from '../../db/query.js';
 
 export const findGoldRate = (db, shopId, date) =>
   queryRow(db, 'SELECT * FROM gold_rates WHERE shop_id = $1 AND date = $2', [
     shopId,
     date,
   ]);
+
+/** Lists the rates on or before endDate, newest first. */
+export const listGoldRates = (db, { shopId, endDate, cursor, limit }) =>
+  queryRows(
+    db,
+    `SELECT date, rate_22k, rate_24k, date AS cursor FROM gold_rates
+     WHERE shop_id = $1 AND date <= $2 AND ($3::date IS NULL OR date < $3)
+     ORDER BY date DESC LIMIT $4`,
+    [shopId, endDate, cursor, limit + 1],
+  );
 
 export const upsertGoldRate = (
   client,

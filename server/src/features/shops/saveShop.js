@@ -4,9 +4,10 @@ import { ApiError, createValidationError } from '../../ApiError.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { insertAuditEvent } from '../audit/auditQueries.js';
 import { upsertStaffRole } from '../staff/staffQueries.js';
+import { lockOwnedShop } from './lockOwnedShop.js';
 import { listPaymentMethods } from './paymentMethods.js';
 import { getShopDetail } from './shopDetail.js';
-import { insertShop, lockShop, updateShop } from './shopQueries.js';
+import { insertShop, updateShop } from './shopQueries.js';
 
 // Excludes 0, O, 1 and I, which are easily misread.
 const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
@@ -56,7 +57,7 @@ export const createShop = async (context, ownerId, settings) => {
 
 export const editShop = async (context, actor, changes) => {
   await runInTransaction(context.pool, async client => {
-    const shop = await lockShop(client, actor.shopId);
+    const shop = await lockOwnedShop(client, actor);
     const editedShop = { ...shop, ...changes };
     assertValidSettings(context, editedShop);
     await updateShop(client, editedShop);

@@ -59,3 +59,22 @@ export const updateShop = (client, shop) =>
      WHERE id = $1`,
     [shop.id, ...listSettingValues(shop)],
   );
+
+export const updateShopOwner = (client, shopId, ownerId) =>
+  queryRows(client, 'UPDATE shops SET owner_id = $2 WHERE id = $1', [
+    shopId,
+    ownerId,
+  ]);
+
+export const listStaffShops = (db, userId, today) =>
+  queryRows(
+    db,
+    `SELECT s.id, s.name, s.code, s.logo_url, s.archived_at, r.role,
+       (SELECT coalesce(sum(p.amount), 0) FROM payments p
+        WHERE p.shop_id = s.id AND p.payment_date = $2 AND p.status = 'verified'
+       ) AS collected_today
+     FROM staff_roles r JOIN shops s ON s.id = r.shop_id
+     WHERE r.user_id = $1 AND r.status = 'active'
+     ORDER BY r.sort_key`,
+    [userId, today],
+  );

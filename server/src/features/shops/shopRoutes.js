@@ -7,9 +7,14 @@ import { parseInput } from '../../validation.js';
 import { requirePermission } from '../access/authorize.js';
 import { createShop, editShop } from './saveShop.js';
 import { getShopDetail, getShopDetailByCode } from './shopDetail.js';
+import { getStaffShops } from './staffShops.js';
 
 export const registerShopRoutes = ({ router }, context) => {
   const { pool } = context;
+
+  router.get('/me/staff-shops', async (request, response) => {
+    response.json(await getStaffShops(context, request.user.id));
+  });
 
   router.post('/shops', async (request, response) => {
     const settings = parseInput(shopSchema, request.body);
@@ -19,7 +24,7 @@ export const registerShopRoutes = ({ router }, context) => {
   });
 
   router.get('/shops/by-code/:code', async (request, response) => {
-    const code = parseInput(shopCodeSchema, request.params.code);
+    const { code } = parseInput(shopCodeSchema, request.params);
     response.json(await getShopDetailByCode(context, code));
   });
 

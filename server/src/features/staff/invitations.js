@@ -1,7 +1,9 @@
 import { ApiError } from '../../ApiError.js';
 import { runInTransaction } from '../../db/transaction.js';
+import { assertShopNotArchived } from '../access/authorize.js';
 import { insertAuditEvent } from '../audit/auditQueries.js';
 import { createNotifications } from '../notifications/createNotifications.js';
+import { getShop } from '../shops/shopQueries.js';
 import { findOrCreateUserId } from '../users/userQueries.js';
 import {
   lockStaffRole,
@@ -40,25 +42,44 @@ export const inviteStaff = (context, actor, { phone, role }) =>
     return staffRole;
   });
 
+const lockOwnInvitation = async (client, userId, staffRoleId) => {
+  const staffRole = await lockStaffRole(client, staffRoleId);
+  if (staffRole.userId !== userId) {
+    throw new ApiError(
+      'PERMISSION_DENIED',
+      `staffRoleId=${staffRoleId} belongs to another user`,
+    );
+  }
+  if (staffRole.status !== 'invited') {
+    throw new ApiError(
+      'INVITATION_NOT_PENDING',
+      `staffRoleId=${staffRoleId} has status ${staffRole.status}`,
+    );
+  }
+  return staffRole;
+};
+
 export const acceptInvitation = (context, userId, staffRoleId) =>
   runInTransaction(context.pool, async client => {
-    const staffRole = await lockStaffRole(client, staffRoleId);
-    if (staffRole.userId !== userId) {
-      throw new ApiError(
-        'PERMISSION_DENIED',
-        `staffRoleId=${staffRoleId} belongs to another user`,
-      );
-    }
-    if (staffRole.status !== 'invited') {
-      throw new ApiError(
-        'INVITATION_NOT_PENDING',
-        `staffRoleId=${staffRoleId} has status ${staffRole.status}`,
-      );
-    }
-    await insertAuditEvent(client, context, staffRole, {
+    const invitation = await lockOwnInvitation(client, userId, staffRoleId);
+    assertShopNotArchived(
+      await getShop(client, invitation.shopId, context.clock.getToday()),
+    );
+    await insertAuditEvent(client, context, invitation, {
       action: 'staff.accepted',
       entityId: staffRoleId,
-      details: { role: staffRole.role },
+      details: { role: invitation.role },
     });
-    return updateStaffRole(client, { ...staffRole, status: 'active' });
+    return updateStaffRole(client, { ...invitation, status: 'active' });
+  });
+
+export const declineInvitation = (context, userId, staffRoleId) =>
+  runInTransaction(context.pool, async client => {
+    const invitation = await lockOwnInvitation(client, userId, staffRoleId);
+    await insertAuditEvent(client, context, invitation, {
+      action: 'staff.declined',
+      entityId: staffRoleId,
+      details: { role: invitation.role },
+    });
+    return updateStaffRole(client, { ...invitation, status: 'revoked' });
   });

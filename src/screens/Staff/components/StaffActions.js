@@ -1,0 +1,104 @@
+import { formatPhone } from '@ponthuli/domain/phone.js';
+import { useNavigation } from '@react-navigation/native';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common';
+import { useConfirm } from '../../../context/ConfirmContext';
+import { useStaffRole } from '../../../features/session/sessionHooks';
+import {
+  useRevokeStaffRoleMutation,
+  useTransferOwnershipMutation,
+} from '../../../features/staff/staffApi';
+import { useAction } from '../../../hooks/useAction';
+import { openWhatsAppChat } from '../../../utils/contactLinks';
+import { showSuccess } from '../../../utils/messages';
+import { getDisplayName } from './StaffCard';
+
+/** Confirms, runs mutation on member and leaves the screen. keyPrefix selects its texts. */
+const ConfirmedActionButton = ({
+  member,
+  mutation,
+  keyPrefix,
+  ...buttonProps
+}) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useFormContext();
+  const confirmAction = useConfirm();
+  const [runMutation, { isLoading }] = mutation;
+  const getText = key =>
+    t(`staff.${keyPrefix}.${key}`, { name: getDisplayName(member) });
+
+  const [handlePress] = useAction(async () => {
+    const isConfirmed = await confirmAction({
+      icon: buttonProps.icon,
+      title: getText('title'),
+      message: getText('message'),
+      confirmLabel: getText('confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      // The action supersedes an unsaved role, which would trigger the discard dialog.
+      form.reset();
+      await runMutation(member.id).unwrap();
+      showSuccess(getText('success'));
+      navigation.goBack();
+    }
+  });
+
+  return (
+    <Button
+      requiresNetwork
+      label={getText('label')}
+      isLoading={isLoading}
+      onPress={handlePress}
+      {...buttonProps}
+    />
+  );
+};
+
+export const StaffActions = ({ member }) => {
+  const { t } = useTranslation();
+  const { shopName } = useStaffRole();
+  const revokeMutation = useRevokeStaffRoleMutation();
+  const transferMutation = useTransferOwnershipMutation();
+  const isInvited = member.status === 'invited';
+
+  const sendInvitationMessage = () =>
+    openWhatsAppChat(
+      member.phone,
+      t('staff.whatsAppMessage', {
+        shopName,
+        phone: formatPhone(member.phone),
+      }),
+    );
+
+  return (
+    <>
+      {isInvited && (
+        <Button
+          variant="outline"
+          icon="whatsapp"
+          label={t('staff.tellOnWhatsApp')}
+          onPress={sendInvitationMessage}
+        />
+      )}
+      {!isInvited && member.role === 'manager' && (
+        <ConfirmedActionButton
+          member={member}
+          mutation={transferMutation}
+          keyPrefix="transfer"
+          variant="outline"
+          icon="crown-outline"
+        />
+      )}
+      <ConfirmedActionButton
+        member={member}
+        mutation={revokeMutation}
+        keyPrefix={isInvited ? 'withdraw' : 'revoke'}
+        variant="dangerOutline"
+        icon="account-remove-outline"
+      />
+    </>
+  );
+};
