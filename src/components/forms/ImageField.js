@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +16,7 @@ import {
   Touchable,
 } from '../common';
 import { Field } from './Field';
+import { UploadStatusContext } from './UploadStatusContext';
 
 const TILE_SIZE = 90;
 
@@ -54,12 +55,12 @@ const UploadProgress = ({ number, count, fraction }) => {
 const ImageInput = ({ urls, maxCount, onAdd, onRemove }) => {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { setIsUploading } = useFormContext();
+  const setIsUploading = useContext(UploadStatusContext);
   const { pickImages, progress } = useImageUpload(onAdd);
   const isUploading = progress !== null;
 
   useEffect(() => {
-    setIsUploading?.(isUploading);
+    setIsUploading(isUploading);
   }, [isUploading, setIsUploading]);
 
   return (

@@ -1,1 +1,9 @@
-export const catalogueScreens = {};
+import { CatalogueEditorScreen } from './CatalogueEditorScreen';
+import { DesignDetailScreen } from './DesignDetailScreen';
+import { DesignEditorScreen } from './DesignEditorScreen';
+
+export const catalogueScreens = {
+  CatalogueEditor: CatalogueEditorScreen,
+  DesignDetail: DesignDetailScreen,
+  DesignEditor: DesignEditorScreen,
+};

@@ -1,1 +1,7 @@
-export const reportScreens = {};
+import { LiabilityScreen } from './LiabilityScreen';
+import { ReportsScreen } from './ReportsScreen';
+
+export const reportScreens = {
+  Liability: LiabilityScreen,
+  Reports: ReportsScreen,
+};

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Badge, ListCard, ListRow, Row } from '../../../components/common';
+import { radii, spacing } from '../../../constants';
+import { getToday } from '../../../utils/today';
+import { summarizeDesign } from '../designDisplay';
+import { DesignCover } from './DesignCover';
+
+const STATUS_TONES = {
+  scheduled: 'warning',
+  current: 'success',
+  expired: 'neutral',
+};
+
+const getOfferStatus = ({ isPublished, validFrom }) => {
+  if (isPublished) {
+    return 'current';
+  }
+  return validFrom > getToday() ? 'scheduled' : 'expired';
+};
+
+export const DesignRow = ({ design }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const offerStatus = design.kind === 'offer' && getOfferStatus(design);
+
+  return (
+    <ListCard>
+      <ListRow
+        leading={
+          <DesignCover design={design} isThumbnail style={styles.cover} />
+        }
+        title={design.title}
+        subtitle={summarizeDesign(design, t)}
+        onPress={() => navigation.navigate('DesignEditor', { design })}
+      >
+        {offerStatus && (
+          <Row style={styles.status}>
+            <Badge
+              tone={STATUS_TONES[offerStatus]}
+              label={t(`catalogue.offerStatus.${offerStatus}`)}
+            />
+          </Row>
+        )}
+      </ListRow>
+    </ListCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  cover: { width: 72, height: 72, borderRadius: radii.control },
+  status: { marginTop: spacing.xs },
+});
