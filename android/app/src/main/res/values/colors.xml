@@ -1,4 +1,5 @@
+<!-- The same values as src/constants/colors.js. -->
 <resources>
-  <color name="splashscreen_background">#FFFFFF</color>
-  <color name="colorPrimary">#023c69</color>
+  <color name="teal">#143F45</color>
+  <color name="screen_background">#F8F9FB</color>
 </resources>
