@@ -2,12 +2,14 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync as keepSplashScreen } from 'expo-splash-screen';
 import { App } from './App';
+import { pollNotifications } from './src/features/notifications/pollNotifications';
 import { createHttpClient } from './src/services/httpClient';
 import { CheckoutView } from './src/services/native/CheckoutView';
 import { DatePicker } from './src/services/native/DatePicker';
 import { fileSharer } from './src/services/native/fileSharer';
 import { fileStorage } from './src/services/native/fileStorage';
 import {
+  definePollingTask,
   enableForegroundNotifications,
   notificationService,
 } from './src/services/native/notificationService';
@@ -37,4 +39,5 @@ const adapters = {
 // RootNavigator hides it when the first screen is ready.
 keepSplashScreen();
 enableForegroundNotifications();
+definePollingTask(() => pollNotifications({ httpClient, notificationService }));
 registerRootComponent(() => <App adapters={adapters} />);

@@ -31,6 +31,7 @@ const QrCamera = ({ onScan, onError }) => {
       device="back"
       isActive={isActive}
       outputs={[qrOutput]}
+      orientationSource="interface"
       // Android's default, a SurfaceView, ignores rounded corners and screen transitions.
       implementationMode="compatible"
       onError={onError}

@@ -8,14 +8,18 @@ const POLLING_TASK_NAME = 'pollNotifications';
 const POLLING_INTERVAL_MINUTES = 60;
 const PUSH_TOKEN_TIMEOUT_MS = 10000;
 
+const hasPermission = async () => {
+  const { granted } = await Notifications.getPermissionsAsync();
+  return granted;
+};
+
 const requestPermission = async () => {
   const { granted } = await Notifications.requestPermissionsAsync();
   return granted;
 };
 
 const getPushToken = async () => {
-  const { granted } = await Notifications.getPermissionsAsync();
-  if (!granted) {
+  if (!(await hasPermission())) {
     return null;
   }
   // Android rejects without a Firebase project. iOS never settles while APNs is unreachable.
@@ -29,8 +33,7 @@ const getPushToken = async () => {
 };
 
 const showNotification = async ({ id, title, body, data }) => {
-  const { granted } = await Notifications.getPermissionsAsync();
-  if (granted) {
+  if (await hasPermission()) {
     await Notifications.scheduleNotificationAsync({
       identifier: String(id),
       content: { title, body, data, sound: true },
@@ -87,6 +90,7 @@ export const definePollingTask = pollNotifications =>
   });
 
 export const notificationService = {
+  hasPermission,
   requestPermission,
   getPushToken,
   showNotification,

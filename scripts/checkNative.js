@@ -1,0 +1,27 @@
+// `npm run check:native`: runs the steps of a release build that need no platform SDK.
+import { mkdir, rm } from 'node:fs/promises';
+import { checkAutolinking } from './checkAutolinking.js';
+import { checkReleaseBundle } from './checkReleaseBundle.js';
+import { runCommand } from './runCommand.js';
+
+const OUTPUT_DIRECTORY = 'build/native';
+
+const checkCodegen = async platform => {
+  await runCommand('npx', [
+    'react-native',
+    'codegen',
+    `--platform=${platform}`,
+    `--outputPath=${OUTPUT_DIRECTORY}/codegen-${platform}`,
+  ]);
+  console.log(`${platform}: codegen succeeded`);
+};
+
+const checkPlatform = async platform => {
+  await checkAutolinking(platform);
+  await checkCodegen(platform);
+  await checkReleaseBundle(platform, OUTPUT_DIRECTORY);
+};
+
+await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
+await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+await Promise.all(['android', 'ios'].map(checkPlatform));
