@@ -1,4 +1,5 @@
 import { addDays } from './dates.js';
+import { sumDecimals } from './money.js';
 
 export const MANUAL_MODES = ['cash', 'upiManual', 'cardManual'];
 export const PAYMENT_MODES = [...MANUAL_MODES, 'online'];
@@ -32,3 +33,6 @@ export const getEarliestPaymentDate = ({ role, startDate, today }) => {
     ? collectorLimit
     : startDate;
 };
+
+export const sumPaymentAmounts = payments =>
+  sumDecimals(payments.map(payment => payment.amount));

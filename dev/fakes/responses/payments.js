@@ -21,6 +21,7 @@ export default {
       collectors: [
         {
           ...QUEUE_TOTALS,
+          isPaidByCustomer: false,
           recordedBy: PAYMENT.recordedBy,
           recordedByName: PAYMENT.recordedByName,
         },

@@ -1,1 +1,82 @@
-export const DashboardScreen = () => null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GoldRateCard } from '../../components/cards/GoldRateCard';
+import { InvitationCards } from '../../components/cards/InvitationCards';
+import {
+  Button,
+  ListCard,
+  ListRow,
+  QueryScreen,
+} from '../../components/common';
+import { RoleSwitcherSheet } from '../../components/modals/RoleSwitcherSheet';
+import { useGetDashboardQuery } from '../../features/dashboard/dashboardApi';
+import { useRecordPaymentAction } from '../../features/payments/useRecordPaymentAction';
+import {
+  usePermissions,
+  useStaffRole,
+} from '../../features/session/sessionHooks';
+import { CollectedCard } from './components/CollectedCard';
+import { CountTiles } from './components/CountTiles';
+import { FirstSteps } from './components/FirstSteps';
+import { LatestPayments } from './components/LatestPayments';
+import { NotificationButton } from './components/NotificationButton';
+
+export const DashboardScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const { shopId, shopName } = useStaffRole();
+  const isPermitted = usePermissions();
+  const query = useGetDashboardQuery({ shopId });
+  const recordPaymentAction = useRecordPaymentAction();
+  const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
+
+  const openRateEditor = () => navigation.navigate('GoldRateEditor');
+
+  const renderFooter = ({ hasCustomers }) =>
+    hasCustomers && <Button {...recordPaymentAction} />;
+
+  return (
+    <>
+      <QueryScreen
+        query={query}
+        title={shopName}
+        onTitlePress={() => setIsSwitcherOpen(true)}
+        headerRight={<NotificationButton />}
+        renderFooter={renderFooter}
+      >
+        {dashboard => (
+          <>
+            <InvitationCards />
+            <CollectedCard dashboard={dashboard} />
+            <FirstSteps dashboard={dashboard} />
+            <GoldRateCard
+              shopId={shopId}
+              goldRate={dashboard.goldRate}
+              onEdit={
+                isPermitted('goldRate:write') ? openRateEditor : undefined
+              }
+            />
+            <CountTiles dashboard={dashboard} />
+            {dashboard.joinRequestCount > 0 && (
+              <ListCard>
+                <ListRow
+                  icon="account-plus-outline"
+                  iconTone="gold"
+                  title={t('dashboard.joinRequests', {
+                    count: dashboard.joinRequestCount,
+                  })}
+                  onPress={() =>
+                    navigation.navigate('MembershipList', { status: 'pending' })
+                  }
+                />
+              </ListCard>
+            )}
+            <LatestPayments payments={dashboard.latestPayments} />
+          </>
+        )}
+      </QueryScreen>
+      {isSwitcherOpen && (
+        <RoleSwitcherSheet onClose={() => setIsSwitcherOpen(false)} />
+      )}
+    </>
+  );
+};

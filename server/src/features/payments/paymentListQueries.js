@@ -55,9 +55,9 @@ export const sumPendingByCollector = (db, { shopId, pendingRecordedBy }) =>
     `SELECT totals.*, (SELECT name FROM users WHERE id = totals.recorded_by) AS recorded_by_name
      FROM (
        SELECT CASE WHEN NOT is_paid_by_customer THEN recorded_by END AS recorded_by,
-         count(*) AS payment_count, sum(amount) AS total,
+         is_paid_by_customer, count(*) AS payment_count, sum(amount) AS total,
          coalesce(sum(amount) FILTER (WHERE mode = 'cash'), 0) AS cash_total
-       FROM payments WHERE shop_id = $1 AND status = 'pending' GROUP BY 1
+       FROM payments WHERE shop_id = $1 AND status = 'pending' GROUP BY 1, 2
      ) totals
      WHERE $2::uuid IS NULL OR totals.recorded_by = $2
      ORDER BY recorded_by_name, totals.recorded_by`,

@@ -1,0 +1,49 @@
+import { formatRupees } from '@ponthuli/domain/money.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { colors, spacing } from '../../constants';
+import {
+  describePaymentTime,
+  describeRecorder,
+} from '../../features/payments/describePayment';
+import { AppText, Column, Row, Touchable } from '../common';
+import { PaymentStatusBadge } from './PaymentStatusBadge';
+
+/** A row of a ListCard that opens a payment for staff. */
+export const PaymentSummaryRow = ({ payment }) => {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const details = [
+    t(`terms.paymentMode.${payment.mode}`),
+    describeRecorder(t, payment),
+    describePaymentTime(payment, i18n.language),
+  ];
+
+  return (
+    <Touchable
+      onPress={() =>
+        navigation.navigate('PaymentDetail', { paymentId: payment.id })
+      }
+      style={styles.row}
+    >
+      <Row>
+        <Column fill>
+          <AppText weight="bold">{payment.holderName}</AppText>
+        </Column>
+        <AppText weight="bold">{formatRupees(payment.amount)}</AppText>
+      </Row>
+      <Row gap="sm" spread wrap style={styles.details}>
+        <AppText variant="caption" color={colors.textSecondary}>
+          {details.join(' · ')}
+        </AppText>
+        <PaymentStatusBadge payment={payment} />
+      </Row>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs, paddingVertical: spacing.md },
+  details: { rowGap: spacing.xs },
+});

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { PaymentSummaryRow } from '../../../components/cards/PaymentSummaryRow';
+import { AppText, ListCard, ListRow } from '../../../components/common';
+
+export const LatestPayments = ({ payments }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  const openAllPayments = () =>
+    navigation.navigate('PaymentList', {
+      title: t('dashboard.allPayments'),
+      filters: {},
+    });
+
+  return (
+    <>
+      <AppText role="heading" variant="heading">
+        {t('dashboard.latestPayments')}
+      </AppText>
+      <ListCard>
+        {payments.map(payment => (
+          <PaymentSummaryRow key={payment.id} payment={payment} />
+        ))}
+        {payments.length > 0 ? (
+          <ListRow
+            title={t('dashboard.allPayments')}
+            onPress={openAllPayments}
+          />
+        ) : (
+          <ListRow
+            icon="receipt-text-outline"
+            title={t('savings.noPayments')}
+            subtitle={t('payments.list.emptyHelp')}
+          />
+        )}
+      </ListCard>
+    </>
+  );
+};

@@ -1,0 +1,116 @@
+import { formatRupees } from '@ponthuli/domain/money.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Badge,
+  Column,
+  Icon,
+  Row,
+  Touchable,
+} from '../../../components/common';
+import { colors, radii, spacing, TOUCH_TARGET_SIZE } from '../../../constants';
+import {
+  describePaymentTime,
+  describeRecorder,
+  listPaymentWarnings,
+} from '../../../features/payments/describePayment';
+import { Checkbox } from './Checkbox';
+
+const QueueEntry = ({ payment }) => {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const warnings = listPaymentWarnings(payment);
+  const details = [
+    t('payments.passbookNumber', { passbookNumber: payment.passbookNumber }),
+    t(`terms.paymentMode.${payment.mode}`),
+    describeRecorder(t, payment),
+    describePaymentTime(payment, i18n.language),
+    payment.reference,
+  ];
+
+  return (
+    <Touchable
+      onPress={() =>
+        navigation.navigate('PaymentDetail', { paymentId: payment.id })
+      }
+      style={styles.entry}
+    >
+      <Row gap="xs">
+        <Column fill>
+          <AppText weight="bold">{payment.holderName}</AppText>
+        </Column>
+        <AppText weight="bold">{formatRupees(payment.amount)}</AppText>
+        <Icon name="chevron-right" size={20} color={colors.textSecondary} />
+      </Row>
+      <AppText variant="caption" color={colors.textSecondary}>
+        {details.filter(Boolean).join(' · ')}
+      </AppText>
+      {warnings.length > 0 && (
+        <Row gap="xs" wrap style={styles.warnings}>
+          {warnings.map(name => (
+            <Badge
+              key={name}
+              tone="warning"
+              label={t(`payments.warnings.${name}.label`)}
+            />
+          ))}
+        </Row>
+      )}
+    </Touchable>
+  );
+};
+
+/** Consecutive rows form one card, so the first and the last have its rounded corners. */
+export const QueueRow = ({
+  payment,
+  isFirst,
+  isLast,
+  isVerifier,
+  isSelectable,
+  isSelected,
+  onSelect,
+}) => (
+  <View
+    style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
+  >
+    {isSelectable ? (
+      <Checkbox
+        label={`${payment.holderName}, ${formatRupees(payment.amount)}`}
+        isChecked={isSelected}
+        onChange={onSelect}
+      />
+    ) : (
+      <View style={{ width: isVerifier ? TOUCH_TARGET_SIZE : spacing.lg }} />
+    )}
+    <QueueEntry payment={payment} />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    borderLeftWidth: StyleSheet.hairlineWidth,
+    borderRightWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.white,
+  },
+  firstRow: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastRow: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+  entry: {
+    flex: 1,
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    paddingRight: spacing.sm,
+  },
+  warnings: { rowGap: spacing.xs },
+});
