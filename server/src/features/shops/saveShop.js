@@ -3,6 +3,7 @@ import { stdnum } from 'stdnum';
 import { ApiError, createValidationError } from '../../ApiError.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { insertAuditEvent } from '../audit/auditQueries.js';
+import { lockImages } from '../images/imageQueries.js';
 import { upsertStaffRole } from '../staff/staffQueries.js';
 import { lockOwnedShop } from './lockOwnedShop.js';
 import { listPaymentMethods } from './paymentMethods.js';
@@ -31,9 +32,16 @@ const assertValidSettings = (context, shop) => {
   }
 };
 
+const lockLogo = async (client, { logoUrl }) => {
+  if (logoUrl && (await lockImages(client, [logoUrl])).length === 0) {
+    throw createValidationError({ logoUrl: 'INVALID_VALUE' });
+  }
+};
+
 export const createShop = async (context, ownerId, settings) => {
   assertValidSettings(context, settings);
   const shopId = await runInTransaction(context.pool, async client => {
+    await lockLogo(client, settings);
     const createdAt = context.clock.getNow();
     let shop = null;
     while (!shop) {
@@ -60,6 +68,7 @@ export const editShop = async (context, actor, changes) => {
     const shop = await lockOwnedShop(client, actor);
     const editedShop = { ...shop, ...changes };
     assertValidSettings(context, editedShop);
+    await lockLogo(client, changes);
     await updateShop(client, editedShop);
     await insertAuditEvent(client, context, actor, {
       action: 'shop.edited',
