@@ -5,6 +5,7 @@ import {
   makeOptional,
   nameSchema,
   phoneSchema,
+  searchSchema,
 } from './fields.js';
 
 export const addCustomerSchema = z.object({
@@ -12,4 +13,13 @@ export const addCustomerSchema = z.object({
   phone: phoneSchema,
   name: nameSchema,
   address: makeOptional(addressSchema),
+});
+
+export const editCustomerSchema = addCustomerSchema
+  .omit({ phone: true })
+  .partial({ name: true });
+
+export const customerFilterSchema = z.object({
+  shopId: idSchema,
+  search: searchSchema,
 });

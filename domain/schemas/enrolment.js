@@ -1,11 +1,13 @@
 import { z } from 'zod';
-import { MAX_DUE_DAY } from '../schedule.js';
+import { MAX_DUE_DAY, OPEN_STATUSES } from '../schedule.js';
 import {
+  createEnumSchema,
   createIntegerSchema,
   idSchema,
   makeOptional,
   nameSchema,
   reasonSchema,
+  searchSchema,
 } from './fields.js';
 
 export const dueDaySchema = createIntegerSchema({
@@ -28,4 +30,14 @@ export const approveMembershipSchema = z.object({
 
 export const rejectMembershipSchema = z.object({
   reason: makeOptional(reasonSchema),
+});
+
+export const membershipFilterSchema = z.object({
+  shopId: idSchema,
+  search: searchSchema,
+  customerId: makeOptional(idSchema),
+  status: makeOptional(
+    createEnumSchema([...OPEN_STATUSES, 'closed', 'rejected']),
+  ),
+  dueStatus: makeOptional(createEnumSchema(['dueToday', 'overdue', 'matured'])),
 });

@@ -36,6 +36,8 @@ const validateAmountFields = (scheme, context) => {
   }
 };
 
+export const schemeStatusSchema = createEnumSchema(['active', 'archived']);
+
 const schemeFieldsSchema = z.object({
   name: nameSchema,
   type: createEnumSchema(SCHEME_TYPES),
@@ -55,8 +57,15 @@ const schemeFieldsSchema = z.object({
       errorCode: 'INVALID_BONUS_PERCENT',
     }),
   ),
-  status: createEnumSchema(['active', 'archived']).optional(),
+  status: schemeStatusSchema.optional(),
 });
 
 export const schemeSchema =
   schemeFieldsSchema.superRefine(validateAmountFields);
+
+/** The fields that determine what a customer pays and gets. */
+export const schemeTermsSchema = schemeFieldsSchema
+  .omit({ name: true, bonusRule: true, status: true })
+  .superRefine(validateAmountFields);
+
+export const schemeChangesSchema = schemeFieldsSchema.partial();

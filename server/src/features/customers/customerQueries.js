@@ -1,17 +1,40 @@
 import { requireRow } from '../../ApiError.js';
 import { queryRow, queryRows } from '../../db/query.js';
 
-/** Returns the shop's own record of a customer who has not been erased. */
-export const getCustomer = async (db, shopId, customerId) =>
-  requireRow(
-    await queryRow(
-      db,
-      `SELECT c.user_id AS id, c.shop_id, c.name, c.address, u.phone
-       FROM shop_customers c JOIN users u ON u.id = c.user_id
-       WHERE c.shop_id = $1 AND c.user_id = $2 AND u.erased_at IS NULL`,
-      [shopId, customerId],
-    ),
+/** The columns of shop_customers aliased as c, joined with users as u. */
+export const CUSTOMER_COLUMNS =
+  'c.user_id AS id, c.shop_id, c.name, c.address, u.phone';
+
+/** Returns the shop's own record of a customer. phone is null after erasure. */
+export const findCustomer = (db, shopId, customerId) =>
+  queryRow(
+    db,
+    `SELECT ${CUSTOMER_COLUMNS} FROM shop_customers c JOIN users u ON u.id = c.user_id
+     WHERE c.shop_id = $1 AND c.user_id = $2`,
+    [shopId, customerId],
+  );
+
+/** Throws NOT_FOUND for an unknown or erased customer. */
+export const getCustomer = async (db, shopId, customerId) => {
+  const customer = await findCustomer(db, shopId, customerId);
+  return requireRow(
+    customer?.phone ? customer : null,
     `customerId=${customerId} in shopId=${shopId}`,
+  );
+};
+
+export const lockCustomer = (client, shopId, customerId) =>
+  queryRows(
+    client,
+    'SELECT FROM shop_customers WHERE shop_id = $1 AND user_id = $2 FOR NO KEY UPDATE',
+    [shopId, customerId],
+  );
+
+export const updateCustomer = (client, { shopId, id, name, address }) =>
+  queryRows(
+    client,
+    'UPDATE shop_customers SET name = $3, address = $4 WHERE shop_id = $1 AND user_id = $2',
+    [shopId, id, name, address],
   );
 
 /** Keeps an existing record unchanged, and returns null in that case. */

@@ -1,0 +1,61 @@
+import { createTextSchema, idSchema } from '@ponthuli/domain/schemas/fields.js';
+import { z } from 'zod';
+import { queryRows } from '../../db/query.js';
+import { createQueryValues } from '../../db/queryValues.js';
+import { buildPage, createPageSchema } from '../../pagination.js';
+import {
+  buildCustomerSearchQuery,
+  searchPageSchema,
+} from '../search/searchQueries.js';
+import { CUSTOMER_COLUMNS } from './customerQueries.js';
+
+const SORT_NAME = 'lower(c.name COLLATE "C")';
+
+const SUMMARY_JOINS = `
+  JOIN users u ON u.id = c.user_id
+  CROSS JOIN LATERAL (
+    SELECT coalesce(array_agg(passbook_number ORDER BY sort_key), '{}') AS passbook_numbers,
+      min(next_due_date) AS next_due_date,
+      coalesce(bool_or(status = 'pending'), false) AS has_join_request
+    FROM memberships
+    WHERE customer_id = c.user_id AND shop_id = c.shop_id
+      AND status IN ('pending', 'active', 'completed')
+  ) summary`;
+
+const namePageSchema = createPageSchema(
+  z.tuple([createTextSchema(1000), idSchema]),
+);
+
+export const getCustomerPageSchema = ({ search }) =>
+  search ? searchPageSchema : namePageSchema;
+
+const listCustomersByName = (db, { shopId, cursor = [null, null], limit }) =>
+  queryRows(
+    db,
+    `SELECT ${CUSTOMER_COLUMNS}, summary.*, json_build_array(${SORT_NAME}, c.user_id) AS cursor
+     FROM (
+       SELECT * FROM shop_customers c
+       WHERE c.shop_id = $1 AND ($3::text IS NULL OR (${SORT_NAME}, c.user_id) > ($3, $4))
+       ORDER BY ${SORT_NAME}, c.user_id LIMIT $2
+     ) c ${SUMMARY_JOINS}
+     ORDER BY ${SORT_NAME}, c.user_id`,
+    [shopId, limit + 1, ...cursor],
+  );
+
+const searchCustomers = (db, page) => {
+  const { values, addValue } = createQueryValues();
+  return queryRows(
+    db,
+    `SELECT ${CUSTOMER_COLUMNS}, summary.*, matches.cursor
+     FROM (${buildCustomerSearchQuery(addValue, page)}) matches
+     JOIN shop_customers c ON c.shop_id = ${addValue(page.shopId)} AND c.user_id = matches.id
+     ${SUMMARY_JOINS}
+     ORDER BY matches.position`,
+    values,
+  );
+};
+
+export const listCustomers = async (db, page) => {
+  const listRows = page.search ? searchCustomers : listCustomersByName;
+  return buildPage(await listRows(db, page), page.limit);
+};

@@ -1,0 +1,68 @@
+import { createTextSchema, idSchema } from '@ponthuli/domain/schemas/fields.js';
+import { z } from 'zod';
+import { createPageSchema } from '../../pagination.js';
+
+const MAX_CODE_POINT = 0x10ffff;
+const MIN_ID = '00000000-0000-0000-0000-000000000000';
+const FIRST_PAGE_CURSOR = ['', MIN_ID, MIN_ID];
+
+export const searchPageSchema = createPageSchema(
+  z.tuple([createTextSchema(1000), idSchema, idSchema]),
+);
+
+/**
+ * Builds a subquery for one page of matches, with the columns id, position and cursor.
+ * A result with several matching terms appears once, at the first of them.
+ *
+ * @param page.search The result of parseSearch.
+ * @param target.resultQuery Selects the `id` of each result that the search_terms row t finds.
+ * @param target.termCondition True if the search_terms row `earlier` also belongs to `result`.
+ */
+const buildSearchQuery = (addValue, page, target) => {
+  const { termPrefixes, wordPatterns } = page.search;
+  const prefixes = `${addValue(termPrefixes)}::text[]`;
+  const patterns = `${addValue(wordPatterns)}::text[]`;
+  const rowLimit = addValue(page.limit + 1);
+  const [lastTerm, lastSourceId, lastId] = (
+    page.cursor ?? FIRST_PAGE_CURSOR
+  ).map(addValue);
+  const buildWordCondition = term =>
+    `(${term} LIKE ALL(${patterns}) OR ${term} LIKE 'phone%')`;
+
+  // OFFSET 0 keeps the join a nested loop. A hash join would read every match, not one page.
+  return `
+    SELECT id, row_number() OVER (ORDER BY term, source_id, id) AS position,
+      json_build_array(term, source_id, id) AS cursor
+    FROM unnest(${prefixes}) prefix, LATERAL (
+      SELECT t.term, t.source_id, result.id
+      FROM search_terms t, LATERAL (${target.resultQuery} OFFSET 0) result
+      WHERE t.shop_id = ${addValue(page.shopId)}
+        AND t.term >= greatest(prefix COLLATE "C", ${lastTerm})
+        AND t.term < prefix || chr(${MAX_CODE_POINT})
+        AND ${buildWordCondition('t.term')}
+        AND (t.term <> ${lastTerm} OR (t.source_id, result.id) > (${lastSourceId}, ${lastId}))
+        AND NOT EXISTS (
+          SELECT FROM search_terms earlier
+          WHERE earlier.customer_id = t.customer_id AND earlier.shop_id = t.shop_id
+            AND ${target.termCondition}
+            AND earlier.term ^@ ANY(${prefixes}) AND ${buildWordCondition('earlier.term')}
+            AND (earlier.term, earlier.source_id) < (t.term, t.source_id))
+      ORDER BY t.term, t.source_id, result.id LIMIT ${rowLimit}
+    ) matches
+    ORDER BY term, source_id, id LIMIT ${rowLimit}`;
+};
+
+/** Matches a customer by their name or phone, or by any of their memberships. */
+export const buildCustomerSearchQuery = (addValue, page) =>
+  buildSearchQuery(addValue, page, {
+    resultQuery: 'SELECT t.customer_id AS id',
+    termCondition: 'true',
+  });
+
+/** Matches a membership m that meets condition by its holder, passbook number or customer. */
+export const buildMembershipSearchQuery = (addValue, page, condition) =>
+  buildSearchQuery(addValue, page, {
+    resultQuery: `SELECT m.id FROM memberships m
+      WHERE m.customer_id = t.customer_id AND t.source_id IN (m.id, m.customer_id) AND ${condition}`,
+    termCondition: 'earlier.source_id IN (result.id, t.customer_id)',
+  });
