@@ -4,20 +4,21 @@ import { getTranslator } from './i18n.js';
  * Returns the title and body of a notification in locale. parameters.context selects a
  * variant of the type's message. A broadcast keeps the shop's own text.
  */
-export const renderNotification = ({ type, parameters, shopName }, locale) => {
+export const renderNotification = (notification, locale) => {
+  const { type, parameters, shopName } = notification;
   if (type === 'broadcast') {
     return { title: parameters.title, body: parameters.body };
   }
   const t = getTranslator(locale);
   const roleName = parameters.role && t(`terms.role.${parameters.role}`);
-  const options = {
-    context: parameters.context,
-    replace: { ...parameters, shopName, roleName },
-  };
-  return {
-    title: t(`messages.${type}.title`, options),
-    body: t(`messages.${type}.body`, options),
-  };
+  const renderField = field =>
+    t(`messages.${type}.${field}`, {
+      context: parameters.context,
+      replace: { ...parameters, shopName, roleName },
+      // An app older than the server shows the server's text for a type that it lacks.
+      defaultValue: notification[field],
+    });
+  return { title: renderField('title'), body: renderField('body') };
 };
 
 /**

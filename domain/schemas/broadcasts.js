@@ -11,11 +11,8 @@ export const MAX_BROADCAST_TITLE_LENGTH = 80;
 export const MAX_BROADCAST_BODY_LENGTH = 500;
 
 /** Without schemeId, the audience is every customer of the shop. */
-export const broadcastAudienceSchema = shopScopeSchema.extend({
+export const broadcastSchema = shopScopeSchema.extend({
   schemeId: makeOptional(idSchema),
-});
-
-export const broadcastSchema = broadcastAudienceSchema.extend({
   title: createLineSchema(MAX_BROADCAST_TITLE_LENGTH),
   body: createTextSchema(MAX_BROADCAST_BODY_LENGTH),
 });

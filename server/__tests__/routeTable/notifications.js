@@ -36,11 +36,9 @@ export default [
     },
   },
   {
-    route: 'GET /broadcasts/preview',
+    route: 'GET /broadcasts/audiences',
     allowed: MANAGEMENT,
-    buildRequest: ({ membership: { shopId, schemeId } }) => ({
-      query: { shopId, schemeId },
-    }),
+    buildRequest: ({ shop }) => ({ query: { shopId: shop.id } }),
   },
   {
     route: 'POST /broadcasts',

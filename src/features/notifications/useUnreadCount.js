@@ -1,1 +1,6 @@
-export const useUnreadCount = () => 0;
+import { useGetLatestNotificationsQuery } from './notificationsApi';
+
+export const useUnreadCount = () =>
+  useGetLatestNotificationsQuery(undefined, {
+    selectFromResult: ({ data }) => ({ unreadCount: data?.unreadCount ?? 0 }),
+  }).unreadCount;

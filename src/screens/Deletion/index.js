@@ -1,1 +1,3 @@
-export const deletionScreens = {};
+import { DeleteDataScreen } from './DeleteDataScreen';
+
+export const deletionScreens = { DeleteData: DeleteDataScreen };

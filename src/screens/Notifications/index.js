@@ -1,1 +1,7 @@
-export const notificationScreens = {};
+import { BroadcastScreen } from './BroadcastScreen';
+import { NotificationsScreen } from './NotificationsScreen';
+
+export const notificationScreens = {
+  Broadcast: BroadcastScreen,
+  Notifications: NotificationsScreen,
+};

@@ -2,39 +2,46 @@ import { FUNDED_STATUSES, OPEN_STATUSES } from '@ponthuli/domain/schedule.js';
 import { queryRow, queryRows } from '../../db/query.js';
 
 // An open membership puts a removed shop back on the customer's Home.
-const ALL_CUSTOMERS_SQL = `
-  SELECT c.user_id FROM shop_customers c
-  WHERE c.shop_id = $1 AND (NOT c.is_removed OR EXISTS (
+const CUSTOMER_RECIPIENTS_SQL = `
+  SELECT c.user_id FROM shop_customers c JOIN users u ON u.id = c.user_id
+  WHERE c.shop_id = $1 AND u.deletion_requested_at IS NULL AND (NOT c.is_removed OR EXISTS (
     SELECT FROM memberships
-    WHERE customer_id = c.user_id AND shop_id = c.shop_id AND status = ANY($2)))`;
+    WHERE customer_id = c.user_id AND shop_id = $1 AND status = ANY($2)))`;
 
-const SCHEME_MEMBERS_SQL = `
-  SELECT DISTINCT customer_id AS user_id FROM memberships
-  WHERE shop_id = $1 AND status = ANY($2) AND scheme_id = $3`;
+const SCHEME_RECIPIENTS_SQL = `
+  SELECT DISTINCT m.scheme_id, u.id AS user_id
+  FROM memberships m JOIN users u ON u.id = m.customer_id
+  WHERE m.shop_id = $1 AND m.status = ANY($2) AND u.deletion_requested_at IS NULL`;
 
-const queryRecipients = (db, columns, { shopId, schemeId }) => {
-  const [audienceSql, values] = schemeId
-    ? [SCHEME_MEMBERS_SQL, [shopId, FUNDED_STATUSES, schemeId]]
-    : [ALL_CUSTOMERS_SQL, [shopId, OPEN_STATUSES]];
-  return queryRows(
+export const listCustomerRecipients = (db, shopId) =>
+  queryRows(db, CUSTOMER_RECIPIENTS_SQL, [shopId, OPEN_STATUSES]);
+
+export const listSchemeRecipients = (db, shopId, schemeId) =>
+  queryRows(db, `${SCHEME_RECIPIENTS_SQL} AND m.scheme_id = $3`, [
+    shopId,
+    FUNDED_STATUSES,
+    schemeId,
+  ]);
+
+export const countCustomerRecipients = async (db, shopId) => {
+  const { count } = await queryRow(
     db,
-    `SELECT ${columns} FROM (${audienceSql}) audience JOIN users u ON u.id = audience.user_id
-     WHERE u.deletion_requested_at IS NULL`,
-    values,
+    `SELECT count(*) FROM (${CUSTOMER_RECIPIENTS_SQL}) recipient`,
+    [shopId, OPEN_STATUSES],
   );
-};
-
-export const listRecipientIds = async (db, audience) => {
-  const rows = await queryRecipients(db, 'u.id', audience);
-  return rows.map(row => row.id);
-};
-
-export const countRecipients = async (db, audience) => {
-  const [{ count }] = await queryRecipients(db, 'count(*)', audience);
   return count;
 };
 
-export const findShopScheme = (db, { shopId, schemeId }) =>
+export const listSchemesWithRecipients = (db, shopId) =>
+  queryRows(
+    db,
+    `SELECT s.id, s.name, count(*) AS recipient_count
+     FROM (${SCHEME_RECIPIENTS_SQL}) recipient JOIN schemes s ON s.id = recipient.scheme_id
+     GROUP BY s.id ORDER BY s.sort_key`,
+    [shopId, FUNDED_STATUSES],
+  );
+
+export const findShopScheme = (db, shopId, schemeId) =>
   queryRow(db, 'SELECT id FROM schemes WHERE shop_id = $1 AND id = $2', [
     shopId,
     schemeId,

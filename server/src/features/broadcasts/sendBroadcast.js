@@ -7,49 +7,44 @@ import {
 } from '../notifications/createNotifications.js';
 import { splitIntoBatches } from '../notifications/splitIntoBatches.js';
 import {
-  countRecipients,
   findBroadcastByRequestHash,
   findShopScheme,
   insertBroadcast,
-  listRecipientIds,
+  listCustomerRecipients,
+  listSchemeRecipients,
 } from './broadcastQueries.js';
 
-const assertSchemeInShop = async (db, { shopId, schemeId }) => {
-  if (schemeId) {
-    requireRow(
-      await findShopScheme(db, { shopId, schemeId }),
-      `schemeId=${schemeId} in shopId=${shopId}`,
-    );
+const listRecipients = async (db, shopId, schemeId) => {
+  if (!schemeId) {
+    return listCustomerRecipients(db, shopId);
   }
-};
-
-export const previewBroadcast = async ({ pool }, audience) => {
-  await assertSchemeInShop(pool, audience);
-  return { recipientCount: await countRecipients(pool, audience) };
+  requireRow(
+    await findShopScheme(db, shopId, schemeId),
+    `schemeId=${schemeId} in shopId=${shopId}`,
+  );
+  return listSchemeRecipients(db, shopId, schemeId);
 };
 
 /** Repeating a call with the same idempotencyKey and input returns the original broadcast. */
 export const sendBroadcast = (context, actor, input, idempotencyKey) =>
   runInTransaction(context.pool, async client => {
     const { shopId } = actor;
-    const audience = { shopId, schemeId: input.schemeId };
     const requestHash = idempotencyKey
       ? hashText(JSON.stringify([actor.userId, idempotencyKey, input]))
       : null;
-    await assertSchemeInShop(client, audience);
-    const recipientIds = await listRecipientIds(client, audience);
+    const recipients = await listRecipients(client, shopId, input.schemeId);
     const broadcast = await insertBroadcast(client, {
       ...input,
       shopId,
       requestHash,
-      recipientCount: recipientIds.length,
+      recipientCount: recipients.length,
       sentBy: actor.userId,
       createdAt: context.clock.getNow(),
     });
     if (!broadcast) {
       return findBroadcastByRequestHash(client, requestHash);
     }
-    const notifications = recipientIds.map(userId => ({
+    const notifications = recipients.map(({ userId }) => ({
       userId,
       shopId,
       type: 'broadcast',

@@ -25,7 +25,7 @@ export const listRelatedMembershipIds = async (client, userId) => {
      UNION
      SELECT e.entity_id FROM shop_customers c JOIN audit_events e ON e.shop_id = c.shop_id
      WHERE c.user_id = $1 AND e.action = 'membership.transferred'
-       AND e.details ->> 'fromCustomerId' = c.user_id::text`,
+       AND e.details ->> 'previousCustomerId' = c.user_id::text`,
     [userId],
   );
   return rows.map(row => row.id);

@@ -1,0 +1,57 @@
+import { toBusinessDate } from '@ponthuli/domain/dates.js';
+import { formatDate, formatTime } from '@ponthuli/domain/format.js';
+import { renderNotification } from '@ponthuli/domain/notifications.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText, Card, Column, IconCircle } from '../../../components/common';
+import { colors, spacing } from '../../../constants';
+import { getNotificationType } from '../../../features/notifications/notificationTypes';
+import { useLocale } from '../../../hooks/useLocale';
+import { getToday } from '../../../utils/today';
+
+const formatCreatedAt = (createdAt, locale) => {
+  const date = toBusinessDate(createdAt);
+  return date === getToday()
+    ? formatTime(createdAt, locale)
+    : formatDate(date, locale);
+};
+
+export const NotificationCard = ({ notification, onPress }) => {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const { read, shopName, createdAt } = notification;
+  const { icon, tone } = getNotificationType(notification);
+  // Rendered here, not taken from the response, so that a language change needs no request.
+  const { title, body } = renderNotification(notification, locale);
+  const caption = `${shopName} · ${formatCreatedAt(createdAt, locale)}`;
+  const text = `${title}, ${body}, ${caption}`;
+
+  return (
+    <Card
+      aria-label={read ? text : `${t('notifications.unread')}, ${text}`}
+      style={[styles.card, !read && styles.unreadCard]}
+      onPress={onPress}
+    >
+      <IconCircle name={icon} tone={tone} />
+      <Column fill gap="xs">
+        <AppText weight={read ? 'medium' : 'bold'}>{title}</AppText>
+        <AppText color={read ? colors.textSecondary : colors.text}>
+          {body}
+        </AppText>
+        <AppText variant="caption" color={colors.textSecondary}>
+          {caption}
+        </AppText>
+      </Column>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    padding: spacing.md,
+    borderLeftWidth: spacing.xs,
+    borderLeftColor: colors.white,
+  },
+  unreadCard: { borderLeftColor: colors.teal },
+});
