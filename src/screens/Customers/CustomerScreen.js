@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Button,
+  EmptyState,
+  IconButton,
+  QueryScreen,
+} from '../../components/common';
+import { useGetCustomerQuery } from '../../features/customers/customersApi';
+import {
+  usePermissions,
+  useStaffRole,
+} from '../../features/session/sessionHooks';
+import { CustomerProfile } from './components/CustomerProfile';
+import { MembershipCard } from './components/MembershipCard';
+import { RecordPaymentButton } from './components/RecordPaymentButton';
+
+export const CustomerScreen = ({ navigation, route }) => {
+  const { customerId } = route.params;
+  const { t } = useTranslation();
+  const { shopId } = useStaffRole();
+  const isPermitted = usePermissions();
+  const query = useGetCustomerQuery({ shopId, customerId });
+  // An erased customer has no phone and is read-only.
+  const isEditable = Boolean(query.currentData?.phone);
+
+  const renderEnrolButton = ({ name }) =>
+    isEditable &&
+    isPermitted('membership:write') && (
+      <Button
+        icon="plus"
+        requiresNetwork
+        label={t('customers.enrol')}
+        onPress={() =>
+          navigation.navigate('Enrol', { customerId, holderName: name })
+        }
+      />
+    );
+
+  return (
+    <QueryScreen
+      query={query}
+      title={t('terms.role.customer')}
+      headerRight={
+        isEditable &&
+        isPermitted('customer:write') && (
+          <IconButton
+            icon="pencil-outline"
+            variant="header"
+            label={t('customers.edit')}
+            onPress={() =>
+              navigation.navigate('CustomerEditor', { customerId })
+            }
+          />
+        )
+      }
+      renderFooter={renderEnrolButton}
+    >
+      {customer => (
+        <>
+          <CustomerProfile customer={customer} />
+          {customer.memberships.length > 0 ? (
+            <AppText role="heading" variant="heading">
+              {t('customers.passbooks')}
+            </AppText>
+          ) : (
+            <EmptyState
+              icon="book-open-outline"
+              title={t('customers.noPassbooks')}
+              message={t('customers.noPassbooksHelp')}
+            />
+          )}
+          {customer.memberships.map(membership => (
+            <MembershipCard
+              key={membership.id}
+              membership={membership}
+              isHolderFirst={false}
+            >
+              <RecordPaymentButton membership={membership} />
+            </MembershipCard>
+          ))}
+        </>
+      )}
+    </QueryScreen>
+  );
+};
