@@ -1,0 +1,73 @@
+import { getColumnLabel, getSheetTitle } from '@ponthuli/domain/sheets.js';
+
+const DATE_FORMAT = 'dd-mmm-yyyy';
+const RUPEE_FORMAT = '#,##0.00';
+const TEXT_FORMAT = '@';
+const NUMBER_FORMATS = {
+  startDate: DATE_FORMAT,
+  nextDueDate: DATE_FORMAT,
+  maturityDate: DATE_FORMAT,
+  paymentDate: DATE_FORMAT,
+  paidTotal: RUPEE_FORMAT,
+  amount: RUPEE_FORMAT,
+  collectedAmount: RUPEE_FORMAT,
+  rateAtPayment: RUPEE_FORMAT,
+  grams: '0.000',
+  instalmentsPaid: '0',
+  dueDay: '0',
+};
+const COLUMN_WIDTH = 22;
+
+/** exceljs writes a string as a text cell, never as a formula. */
+const toCellValue = (value, column) =>
+  value && NUMBER_FORMATS[column] === DATE_FORMAT ? new Date(value) : value;
+
+/**
+ * Streams a one-sheet .xlsx file to response. batches is an iterable, sync or async, of row
+ * arrays, and formatRow converts a row to an object with a value for each of columns.
+ */
+export const sendWorkbook = async (
+  response,
+  { sheet, locale, columns, batches = [], formatRow },
+) => {
+  // exceljs loads on first use, which keeps it out of the server's start-up time and memory.
+  const { default: ExcelJS } = await import('exceljs');
+  response.attachment(`${sheet}.xlsx`);
+  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
+    stream: response,
+    useStyles: true,
+    useSharedStrings: true,
+  });
+  const worksheet = workbook.addWorksheet(getSheetTitle(sheet, locale), {
+    views: [{ state: 'frozen', ySplit: 1 }],
+  });
+  const styles = columns.map(column => ({
+    numFmt: NUMBER_FORMATS[column] ?? TEXT_FORMAT,
+  }));
+  worksheet.columns = columns.map((column, index) => ({
+    header: getColumnLabel(column, locale),
+    width: COLUMN_WIDTH,
+    style: styles[index],
+  }));
+  worksheet.getRow(1).font = { name: 'Calibri', size: 11, bold: true };
+
+  const writeRow = values => {
+    const row = worksheet.addRow(
+      columns.map(column => toCellValue(values[column], column)),
+    );
+    // exceljs caches styles by identity, so the cells of a column share one object.
+    row.eachCell({ includeEmpty: true }, (cell, columnNumber) => {
+      cell.style = styles[columnNumber - 1];
+    });
+    row.commit();
+  };
+
+  for await (const rows of batches) {
+    if (response.destroyed) {
+      return;
+    }
+    rows.map(formatRow).forEach(writeRow);
+  }
+  // Not awaited: the caller's transaction must not wait for a slow download.
+  workbook.commit().catch(error => response.destroy(error));
+};

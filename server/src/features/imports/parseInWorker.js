@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import { ApiError } from '../../ApiError.js';
+
+const WORKER_URL = new URL('./parser/worker.js', import.meta.url);
+const RESOURCE_LIMITS = {
+  maxOldGenerationSizeMb: 320,
+  maxYoungGenerationSizeMb: 24,
+};
+const PARSE_TIMEOUT_MS = 60000;
+const LIMIT_ERROR_CODES = ['ERR_WORKER_OUT_OF_MEMORY', 'ABORT_ERR'];
+
+const runWorker = async workerData => {
+  const worker = new Worker(WORKER_URL, {
+    workerData,
+    resourceLimits: RESOURCE_LIMITS,
+  });
+  try {
+    const [{ register, apiError }] = await once(worker, 'message', {
+      signal: AbortSignal.timeout(PARSE_TIMEOUT_MS),
+    });
+    if (apiError) {
+      throw new ApiError(apiError.code, apiError.message, apiError.details);
+    }
+    return register;
+  } catch (error) {
+    throw LIMIT_ERROR_CODES.includes(error.code)
+      ? new ApiError(
+          'IMPORT_TOO_LARGE',
+          `Parsing exceeded its memory or time limit (${error.code})`,
+        )
+      : error;
+  } finally {
+    await worker.terminate();
+  }
+};
+
+let previousRun = Promise.resolve();
+
+/** Runs parseRegister in a worker thread. Files queue for one thread, which bounds memory. */
+export const parseInWorker = input => {
+  const run = previousRun.then(() => runWorker(input));
+  previousRun = Promise.allSettled([run]).then(() => {});
+  return run;
+};
