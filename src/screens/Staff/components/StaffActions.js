@@ -14,15 +14,15 @@ import { openWhatsAppChat } from '../../../utils/contactLinks';
 import { showSuccess } from '../../../utils/messages';
 import { getDisplayName } from './StaffCard';
 
-/** Confirms, runs mutation on member and leaves the screen. keyPrefix selects its texts. */
+/** Confirms, runs mutation on member and calls onDone. keyPrefix selects its texts. */
 const ConfirmedActionButton = ({
   member,
   mutation,
   keyPrefix,
+  onDone,
   ...buttonProps
 }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const form = useFormContext();
   const confirmAction = useConfirm();
   const [runMutation, { isLoading }] = mutation;
@@ -42,7 +42,7 @@ const ConfirmedActionButton = ({
       form.reset();
       await runMutation(member.id).unwrap();
       showSuccess(getText('success'));
-      navigation.goBack();
+      onDone();
     }
   });
 
@@ -59,6 +59,7 @@ const ConfirmedActionButton = ({
 
 export const StaffActions = ({ member }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { shopName } = useStaffRole();
   const revokeMutation = useRevokeStaffRoleMutation();
   const transferMutation = useTransferOwnershipMutation();
@@ -88,6 +89,7 @@ export const StaffActions = ({ member }) => {
           member={member}
           mutation={transferMutation}
           keyPrefix="transfer"
+          onDone={navigation.popToTop}
           variant="outline"
           icon="crown-outline"
         />
@@ -96,6 +98,7 @@ export const StaffActions = ({ member }) => {
         member={member}
         mutation={revokeMutation}
         keyPrefix={isInvited ? 'withdraw' : 'revoke'}
+        onDone={navigation.goBack}
         variant="dangerOutline"
         icon="account-remove-outline"
       />
