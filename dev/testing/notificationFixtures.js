@@ -22,8 +22,8 @@ export const signInAgain = async (server, { phone }) => {
   await advanceClock(server, 30);
   await fetchBody(anonymousClient.post('/auth/otp/send', { phone }));
   const code = await readOtp(server, phone);
-  const { token, user, isNew } = await fetchBody(
+  const { token, user } = await fetchBody(
     anonymousClient.post('/auth/otp/verify', { phone, code }),
   );
-  return { ...user, token, isNew, ...createApiClient(server, token) };
+  return { ...user, token, ...createApiClient(server, token) };
 };

@@ -22,7 +22,10 @@ const notifyInBatches = async (context, listRows, buildNotification) => {
   const limit = NOTIFICATION_BATCH_SIZE;
   let rows = await listRows({ cursor: 0, limit });
   while (rows.length > 0) {
-    const notifications = rows.map(buildNotification);
+    const notifications = rows.map(row => ({
+      ...buildNotification(row),
+      deduplicationKey: row.deduplicationKey,
+    }));
     await runInTransaction(context.pool, client =>
       createNotifications(client, context, notifications),
     );
