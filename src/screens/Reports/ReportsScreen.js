@@ -32,7 +32,9 @@ const CollectedCard = ({ report, onOpenPayments }) => {
         <AppText color={colors.textSecondary}>{label}</AppText>
         <AppText variant="hero">{formatRupees(report.collectedTotal)}</AppText>
       </Touchable>
-      <DailyTotalsChart dailyTotals={report.dailyTotals} />
+      {report.dailyTotals.some(day => day.total > 0) && (
+        <DailyTotalsChart dailyTotals={report.dailyTotals} />
+      )}
     </Card>
   );
 };

@@ -35,7 +35,7 @@ export const DateStepper = ({ date, onChange }) => {
         style={styles.date}
       >
         <Icon name="calendar" size={20} />
-        <AppText variant="heading" align="center">
+        <AppText weight="bold" align="center">
           {`${formatWeekday(date, locale)}, ${formatDate(date, locale)}`}
         </AppText>
       </Touchable>
