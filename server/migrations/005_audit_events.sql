@@ -11,6 +11,9 @@ CREATE TABLE audit_events (
   created_at timestamptz NOT NULL,
   PRIMARY KEY (shop_id, id)
 );
+-- Omits the two most frequent actions, which no filter selects, to keep payments cheap to write.
+CREATE INDEX audit_events_action_index ON audit_events (shop_id, action, id)
+  WHERE action NOT IN ('payment.recorded', 'payment.verified');
 
 CREATE FUNCTION reject_audit_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

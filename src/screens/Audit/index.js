@@ -1,1 +1,3 @@
-export const auditScreens = {};
+import { AuditLogScreen } from './AuditLogScreen';
+
+export const auditScreens = { AuditLog: AuditLogScreen };

@@ -1,1 +1,7 @@
-export const importExportScreens = {};
+import { ExportScreen } from './ExportScreen';
+import { ImportScreen } from './ImportScreen';
+
+export const importExportScreens = {
+  Export: ExportScreen,
+  Import: ImportScreen,
+};

@@ -1,0 +1,21 @@
+import { createTestShop } from '../../dev/testing/fixtures.js';
+
+const openCategory =
+  category =>
+  async ({ navigateTo, pressRadio, t }) => {
+    await navigateTo('AuditLog');
+    await pressRadio(t(`audit.categories.${category}`));
+  };
+
+export default [
+  { name: 'audit-log', role: 'owner', openScreen: openCategory('all') },
+  { name: 'audit-log-shop', role: 'owner', openScreen: openCategory('shop') },
+  {
+    name: 'audit-log-empty',
+    prepareData: async ({ server }) => {
+      const shop = await createTestShop(server);
+      return { shop, user: shop.owner };
+    },
+    openScreen: openCategory('corrections'),
+  },
+];

@@ -1,0 +1,50 @@
+import { formatGrams } from '@ponthuli/domain/format.js';
+import { formatDecimal, formatRupees } from '@ponthuli/domain/money.js';
+import { getColumnLabel } from '@ponthuli/domain/sheets.js';
+import { useTranslation } from 'react-i18next';
+import { AppText, Column, HeroCard, Row } from '../../../components/common';
+import { colors } from '../../../constants';
+
+export const ImportTotalsCard = ({ totals }) => {
+  const { t, i18n } = useTranslation();
+  const figures = [
+    {
+      column: 'paidTotal',
+      text: formatRupees(totals.paidTotal),
+      color: colors.white,
+    },
+    {
+      column: 'grams',
+      text: formatGrams(totals.gramsAccrued, i18n.language),
+      color: colors.gold,
+    },
+  ];
+
+  return (
+    <HeroCard>
+      <Column accessible>
+        <AppText color={colors.textOnTeal}>{t('imports.newPassbooks')}</AppText>
+        <AppText variant="hero" color={colors.white}>
+          {formatDecimal(totals.createdCount)}
+        </AppText>
+      </Column>
+      <Row gap="xxl" wrap>
+        {figures.map(({ column, text, color }) => (
+          <Column key={column} accessible>
+            <AppText variant="caption" color={colors.textOnTeal}>
+              {getColumnLabel(column, i18n.language)}
+            </AppText>
+            <AppText variant="title" color={color}>
+              {text}
+            </AppText>
+          </Column>
+        ))}
+      </Row>
+      {totals.skippedCount > 0 && (
+        <AppText color={colors.textOnTeal}>
+          {t('imports.skipped', { count: totals.skippedCount })}
+        </AppText>
+      )}
+    </HeroCard>
+  );
+};
