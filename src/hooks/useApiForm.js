@@ -6,27 +6,40 @@ import { useForm } from 'react-hook-form';
  * Creates a form that validates with a schema from domain/ and then awaits onSubmit(values).
  * If that rejects with an API error, field errors go to their fields and any other error to
  * submitError. errorFields maps an error code to the field that shows it.
+ *
+ * An edit form passes `values` instead of defaultValues. It opens from the cache, and its
+ * untouched fields then follow the refreshed data.
  */
 export const useApiForm = ({
   schema,
   defaultValues,
+  values: serverValues,
   onSubmit,
   errorFields = {},
 }) => {
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues,
+    values: serverValues,
+    resetOptions: { keepDirtyValues: true },
+  });
   const [submitError, setSubmitError] = useState(null);
   // A ref, because a second press can arrive before the next render.
   const isSubmittingRef = useRef(false);
 
   const showError = error => {
-    const fieldErrors = Object.entries(error.details?.fieldErrors ?? {});
-    fieldErrors.forEach(([name, message]) => form.setError(name, { message }));
+    const fieldErrors = Object.entries(error.details?.fieldErrors ?? {}).filter(
+      ([name]) => name in form.getValues(),
+    );
+    fieldErrors.forEach(([name, message]) =>
+      form.setError(name, { message }, { shouldFocus: true }),
+    );
     if (errorFields[error.code]) {
       form.setError(errorFields[error.code], {
         message: error.code,
         apiError: error,
       });
-    } else {
+    } else if (fieldErrors.length === 0) {
       setSubmitError(error);
     }
   };

@@ -39,6 +39,16 @@ for (const level of ['warn', 'error']) {
   };
 }
 
+// Libraries such as flash-message leave timeouts that would fire after teardown.
+const timeoutIds = [];
+const setRealTimeout = global.setTimeout;
+global.setTimeout = (...timeoutArguments) => {
+  const timeoutId = setRealTimeout(...timeoutArguments);
+  timeoutIds.push(timeoutId);
+  return timeoutId;
+};
+afterAll(() => timeoutIds.forEach(clearTimeout));
+
 beforeEach(async () => {
   resetDevice();
   await AsyncStorage.clear();

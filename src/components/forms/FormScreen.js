@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { translateError } from '../../utils/messages';
 import { Button, Notice, Screen } from '../common';
+import { UploadStatusContext } from './UploadStatusContext';
 
 /**
  * A Screen for a form made with useApiForm. The footer has the submit error, the submit
@@ -15,27 +17,31 @@ export const FormScreen = ({
   formatError = translateError,
   ...screenProps
 }) => {
+  const [isUploading, setIsUploading] = useState(false);
   useDiscardGuard(form);
   return (
     <FormProvider {...form}>
-      <Screen
-        footer={
-          <>
-            {form.submitError && (
-              <Notice tone="error" message={formatError(form.submitError)} />
-            )}
-            <Button
-              label={submitLabel}
-              variant={submitVariant}
-              requiresNetwork
-              isLoading={form.formState.isSubmitting}
-              onPress={form.submitForm}
-            />
-            {secondaryAction}
-          </>
-        }
-        {...screenProps}
-      />
+      <UploadStatusContext value={setIsUploading}>
+        <Screen
+          footer={
+            <>
+              {form.submitError && (
+                <Notice tone="error" message={formatError(form.submitError)} />
+              )}
+              <Button
+                label={submitLabel}
+                variant={submitVariant}
+                requiresNetwork
+                disabled={isUploading}
+                isLoading={form.formState.isSubmitting}
+                onPress={form.submitForm}
+              />
+              {secondaryAction}
+            </>
+          }
+          {...screenProps}
+        />
+      </UploadStatusContext>
     </FormProvider>
   );
 };

@@ -62,7 +62,8 @@ const keepFirstPage = data =>
 
 export const saveCacheEntry = async (userId, queryCacheKey, query) => {
   const { endpointName, originalArgs, fulfilledTimeStamp, data } = query;
-  if (!OFFLINE_ENDPOINTS.includes(endpointName) || originalArgs?.search) {
+  const isSearchResult = typeof originalArgs?.search === 'string';
+  if (!OFFLINE_ENDPOINTS.includes(endpointName) || isSearchResult) {
     return;
   }
   const entry = {

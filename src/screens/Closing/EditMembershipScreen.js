@@ -14,7 +14,7 @@ const EditMembershipForm = ({ membership }) => {
       membership={membership}
       title={t('closing.titles.EditMembership')}
       schema={editMembershipSchema}
-      defaultValues={{ holderName, nomineeName, dueDay }}
+      values={{ holderName, nomineeName, dueDay }}
       saveChange={editMembership}
     >
       <TextField

@@ -15,7 +15,7 @@ const OpeningBalanceForm = ({ membership }) => {
       title={t('closing.titles.OpeningBalance')}
       help={t('closing.openingHelp')}
       schema={openingBalanceSchema}
-      defaultValues={{
+      values={{
         openingInstalments,
         openingPaidTotal,
         openingGrams,

@@ -15,7 +15,7 @@ const ReopenMembershipForm = ({ membership }) => {
       submitLabel={title}
       help={t('closing.reopenHelp')}
       schema={reasonInputSchema}
-      defaultValues={{ reason: '' }}
+      values={{ reason: '' }}
       saveChange={reopenMembership}
     >
       <ReasonField />

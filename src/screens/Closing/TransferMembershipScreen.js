@@ -4,13 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CustomerRow } from '../../components/cards/CustomerRow';
-import {
-  AppText,
-  Button,
-  PagedList,
-  Screen,
-  SearchBar,
-} from '../../components/common';
+import { AppText, Button, Screen } from '../../components/common';
+import { SearchableList } from '../../components/common/SearchableList';
 import { FormDialog } from '../../components/modals/FormDialog';
 import { colors } from '../../constants';
 import { useTransferMembershipMutation } from '../../features/closing/closingApi';
@@ -29,16 +24,18 @@ const TransferMembershipForm = ({ membership }) => {
   const [transferMembership] = useTransferMembershipMutation();
 
   const renderCustomer = useCallback(
-    ({ item }) => (
-      <CustomerRow
-        customer={item}
-        onPress={() =>
-          item.id === customerId
-            ? showError({ code: 'SAME_CUSTOMER' })
-            : setRecipient(item)
-        }
-      />
-    ),
+    // An erased customer has no phone number and cannot receive a membership.
+    ({ item }) =>
+      item.phone && (
+        <CustomerRow
+          customer={item}
+          onPress={() =>
+            item.id === customerId
+              ? showError({ code: 'SAME_CUSTOMER' })
+              : setRecipient(item)
+          }
+        />
+      ),
     [customerId],
   );
 
@@ -66,22 +63,16 @@ const TransferMembershipForm = ({ membership }) => {
         />
       }
     >
-      <PagedList
+      <SearchableList
         query={query}
+        search={search}
+        onSearch={setSearch}
         header={
-          <>
-            <AppText color={colors.textSecondary}>
-              {t('closing.transferHelp', { passbookNumber })}
-            </AppText>
-            <SearchBar placeholder={t('common.search')} onSearch={setSearch} />
-          </>
+          <AppText color={colors.textSecondary}>
+            {t('closing.transferHelp', { passbookNumber })}
+          </AppText>
         }
         renderItem={renderCustomer}
-        emptyState={{
-          icon: 'account-search-outline',
-          title: t('closing.noCustomer'),
-          message: t('closing.noCustomerHelp'),
-        }}
       />
       {recipient && (
         <FormDialog

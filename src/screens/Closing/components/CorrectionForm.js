@@ -25,7 +25,7 @@ export const CorrectionForm = ({
   help,
   submitLabel,
   schema,
-  defaultValues,
+  values,
   saveChange,
   children,
 }) => {
@@ -33,9 +33,9 @@ export const CorrectionForm = ({
   const navigation = useNavigation();
   const form = useApiForm({
     schema,
-    defaultValues,
-    onSubmit: async values => {
-      await saveChange({ ...values, membershipId: membership.id }).unwrap();
+    values,
+    onSubmit: async changes => {
+      await saveChange({ ...changes, membershipId: membership.id }).unwrap();
       showSuccess(t('closing.saved'));
       navigation.goBack();
     },

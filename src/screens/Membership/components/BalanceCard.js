@@ -2,20 +2,10 @@ import { formatDate } from '@ponthuli/domain/format.js';
 import { formatRupees, multiplyAmount } from '@ponthuli/domain/money.js';
 import { countUnpaidInstalments } from '@ponthuli/domain/schedule.js';
 import { useTranslation } from 'react-i18next';
-import { AppText, Column, HeroCard, Row } from '../../../components/common';
+import { HeroFigure } from '../../../components/cards/HeroFigure';
+import { AppText, HeroCard, Row } from '../../../components/common';
 import { colors } from '../../../constants';
 import { getToday } from '../../../utils/today';
-
-const Figure = ({ label, value }) => (
-  <Column accessible>
-    <AppText variant="caption" color={colors.textOnTeal}>
-      {label}
-    </AppText>
-    <AppText weight="bold" color={colors.white}>
-      {value}
-    </AppText>
-  </Column>
-);
 
 export const BalanceCard = ({ membership }) => {
   const { t, i18n } = useTranslation();
@@ -62,9 +52,9 @@ export const BalanceCard = ({ membership }) => {
         </AppText>
       )}
       <Row spread wrap>
-        <Figure label={t('savings.paid')} value={formatRupees(paidTotal)} />
+        <HeroFigure label={t('savings.paid')} value={formatRupees(paidTotal)} />
         {status === 'active' && (
-          <Figure
+          <HeroFigure
             label={t('savings.toPay')}
             value={t(instalment ? 'common.rupees' : 'common.fromRupees', {
               amount: unpaidAmount,
@@ -72,7 +62,7 @@ export const BalanceCard = ({ membership }) => {
           />
         )}
         {!isClosed && (
-          <Figure
+          <HeroFigure
             label={t('savings.matures')}
             value={formatDate(membership.maturityDate, i18n.language)}
           />
