@@ -10,6 +10,7 @@ export const DEV_ENVIRONMENT = {
   PORT: '4000',
   METRO_PORT: '8081',
   LOG_LEVEL: 'warn',
+  TRUSTED_PROXIES: 'none',
   OTP_SECRET: 'development-only-secret-0123456789',
   ...(existsSync(ENV_FILE) ? parseEnv(readFileSync(ENV_FILE, 'utf8')) : {}),
   ...process.env,

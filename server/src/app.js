@@ -4,6 +4,7 @@ import helmet from 'helmet';
 import { ApiError } from './ApiError.js';
 import { handleError } from './middleware/handleError.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
+import { requireHttps } from './middleware/requireHttps.js';
 import { createApiRouter } from './routes.js';
 
 /**
@@ -13,8 +14,12 @@ import { createApiRouter } from './routes.js';
 export const createApp = context => {
   const app = express();
   app.set('etag', false);
+  app.set('trust proxy', context.config.trustedProxies);
   app.use(createRequestLogger(context.logger));
   app.use(helmet());
+  if (context.config.trustedProxies.length > 0) {
+    app.use(requireHttps);
+  }
   app.use(compression());
   app.use(createApiRouter(context));
   app.use(request => {

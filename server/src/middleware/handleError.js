@@ -1,4 +1,5 @@
 import { ApiError } from '../ApiError.js';
+import { isConnectionError } from '../db/connectionErrors.js';
 
 const convertToApiError = error => {
   if (error instanceof ApiError) {
@@ -13,6 +14,9 @@ const convertToApiError = error => {
   // Express and its body parsers set a 4xx status on errors that the client caused.
   if (error.status >= 400 && error.status < 500) {
     return new ApiError('MALFORMED_REQUEST', error.message);
+  }
+  if (isConnectionError(error)) {
+    return new ApiError('SERVICE_UNAVAILABLE', 'Database connection failed');
   }
   return new ApiError('INTERNAL_ERROR', 'Unexpected server error');
 };
