@@ -1,3 +1,5 @@
+import { drawRing } from '../../dev/seed/illustrations/ornaments.js';
+import { renderPiece } from '../../dev/seed/illustrations/renderIllustration.js';
 import { fetchBody } from '../../dev/testing/apiClient.js';
 import { createTestShop, createTestUser } from '../../dev/testing/fixtures.js';
 
@@ -29,6 +31,20 @@ const openEditorList = async ({ navigateTo, pressRadio, design, t }) => {
 const openEditor = ({ navigateTo, design }) =>
   navigateTo('DesignEditor', { design });
 
+const uploadPhoto = async ({ page, navigateTo, pressButton, t }) => {
+  await navigateTo('DesignEditor', { design: { kind: 'arrival' } });
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(t('catalogue.images.add')),
+  ]);
+  await fileChooser.setFiles({
+    name: 'ring.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await renderPiece({ drawPiece: drawRing, background: 'navy' }),
+  });
+  await page.getByLabel(t('catalogue.images.remove', { number: 1 })).waitFor();
+};
+
 const listKindScenes = kind =>
   [
     { name: 'list', role: 'customer', openScreen: openShopTab },
@@ -44,6 +60,7 @@ const listKindScenes = kind =>
 export default [
   ...listKindScenes('arrival'),
   ...listKindScenes('offer'),
+  { name: 'catalogue-upload', role: 'owner', openScreen: uploadPhoto },
   {
     name: 'catalogue-favourites',
     role: 'customer',

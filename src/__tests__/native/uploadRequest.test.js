@@ -1,3 +1,4 @@
+// eslint-disable-next-line @react-native/no-deep-imports -- Jest's global FormData is Node's.
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 import { createHttpClient } from '../../services/httpClient';
 import { buildUploadRequest } from '../../services/uploadRequest';

@@ -68,6 +68,8 @@ const catalogueApi = api.injectEndpoints({
         dispatch(updateCachedFavourite(designId, isFavourite));
         try {
           await queryFulfilled;
+          // A list response that was in flight may have restored the old value.
+          dispatch(updateCachedFavourite(designId, isFavourite));
         } catch ({ error }) {
           dispatch(updateCachedFavourite(designId, !isFavourite));
           showError(error);

@@ -73,7 +73,7 @@ export const DesignDetailScreen = ({ route }) => {
           {design.imageUrls.length > 0 ? (
             <ImagePager
               urls={design.imageUrls}
-              aspectRatio={ASPECT_RATIOS[design.kind]}
+              initialAspectRatio={ASPECT_RATIOS[design.kind]}
             />
           ) : (
             <DesignCover design={design} style={styles.cover} />

@@ -9,10 +9,20 @@ import {
 import { Column, RemoteImage, Row } from '../../../components/common';
 import { colors, radii, spacing } from '../../../constants';
 
-export const ImagePager = ({ urls, aspectRatio }) => {
+const MAX_ASPECT_RATIO = 16 / 9;
+
+const clampAspectRatio = ({ width, height }) =>
+  Math.min(Math.max(width / height, 1 / MAX_ASPECT_RATIO), MAX_ASPECT_RATIO);
+
+/** Takes the shape of the first image once it loads, so that a tall poster is readable. */
+export const ImagePager = ({ urls, initialAspectRatio }) => {
   const { t } = useTranslation();
   const [pageIndex, setPageIndex] = useState(0);
+  const [aspectRatio, setAspectRatio] = useState(initialAspectRatio);
   const width = useWindowDimensions().width - 2 * spacing.lg;
+
+  const handleCoverLoad = ({ source }) =>
+    setAspectRatio(clampAspectRatio(source));
 
   const handleScroll = ({ nativeEvent }) =>
     setPageIndex(Math.round(nativeEvent.contentOffset.x / width));
@@ -42,6 +52,7 @@ export const ImagePager = ({ urls, aspectRatio }) => {
               <RemoteImage
                 url={url}
                 isThumbnail
+                onLoad={index === 0 ? handleCoverLoad : undefined}
                 contentFit="contain"
                 style={StyleSheet.absoluteFill}
               />
