@@ -1,0 +1,126 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import responses, {
+  MEMBERSHIP_LIST_ITEM,
+} from '../../../dev/fakes/responses/customers';
+import { pressButton, waitForRequest } from '../support/interactions';
+import { getCurrentRoute, renderApp } from '../support/renderApp';
+
+const OVERDUE_MEMBERSHIP = {
+  ...MEMBERSHIP_LIST_ITEM,
+  startDate: '2026-10-10',
+  nextDueDate: '2026-11-10',
+};
+const RECORD_PAYMENT_ROUTE = {
+  name: 'RecordPayment',
+  params: { membershipId: MEMBERSHIP_LIST_ITEM.id },
+};
+
+const openList = (items, route = 'MembershipList') =>
+  renderApp({
+    role: 'collector',
+    responses: {
+      ...responses,
+      'GET /memberships': { items, nextCursor: null },
+    },
+    route,
+    params: { dueStatus: 'overdue' },
+  });
+
+const openReminder = async fields => {
+  await openList([{ ...OVERDUE_MEMBERSHIP, ...fields }]);
+  await pressButton('WhatsApp Meena');
+  return decodeURIComponent(Linking.openURL.mock.lastCall[0]);
+};
+
+beforeEach(() => {
+  jest.spyOn(Linking, 'openURL').mockClear().mockResolvedValue();
+});
+
+test("the list requests its route's dueStatus", async () => {
+  const { fakeApi } = await openList([]);
+
+  expect(
+    (await waitForRequest(fakeApi, 'GET /memberships')).params.dueStatus,
+  ).toBe('overdue');
+});
+
+test('a row opens Record payment', async () => {
+  await openList([OVERDUE_MEMBERSHIP]);
+
+  await pressButton('Record payment');
+
+  expect(getCurrentRoute()).toMatchObject(RECORD_PAYMENT_ROUTE);
+});
+
+test('a row calls the customer', async () => {
+  await openList([OVERDUE_MEMBERSHIP]);
+
+  await pressButton('Call Meena');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+919000000004');
+});
+
+test('the WhatsApp reminder totals the overdue instalments', async () => {
+  expect(await openReminder()).toBe(
+    'whatsapp://send?phone=919000000004&text=Vanakkam Meena. 2 instalments of Monthly 11 (passbook No. 1042) are unpaid since 10 Nov 2026. Please pay ₹2,000 soon. Thank you, Test Jewels',
+  );
+});
+
+test.each([
+  ['a Tamil customer', { customerLocale: 'ta' }, '2 தவணைகள் நிலுவையில் உள்ளன'],
+  [
+    'a minimum instalment',
+    { type: 'flexibleAmount', instalment: null, minInstalment: 500 },
+    'pay at least ₹1,000',
+  ],
+  [
+    'an instalment due today',
+    { startDate: '2026-12-08', dueDay: 8, nextDueDate: '2027-01-08' },
+    '₹1,000 (passbook No. 1042) is due today',
+  ],
+  [
+    'a matured membership',
+    { status: 'completed', nextDueDate: null },
+    'have matured',
+  ],
+])(
+  'the WhatsApp reminder fits %s',
+  async (_description, fields, expectedText) => {
+    expect(await openReminder(fields)).toContain(expectedText);
+  },
+);
+
+test("an erased customer's row has no contact buttons", async () => {
+  await openList([{ ...OVERDUE_MEMBERSHIP, customerPhone: null }]);
+
+  await screen.findByText('2 instalments overdue');
+  expect(screen.queryByRole('button', { name: /Call|WhatsApp/ })).toBeNull();
+});
+
+test('an empty list leads to the Customers tab', async () => {
+  await openList([]);
+
+  await pressButton('See customers');
+
+  expect(await screen.findByText('Meena S')).toBeOnTheScreen();
+});
+
+test('picking a membership opens Record payment', async () => {
+  await openList([OVERDUE_MEMBERSHIP], 'PickMembership');
+
+  await pressButton('Meena');
+
+  expect(getCurrentRoute()).toMatchObject(RECORD_PAYMENT_ROUTE);
+});
+
+test('picking a membership with nothing payable opens the membership', async () => {
+  await openList(
+    [{ ...MEMBERSHIP_LIST_ITEM, instalmentsPending: 10, nextDueDate: null }],
+    'PickMembership',
+  );
+
+  await pressButton('Meena');
+
+  expect(getCurrentRoute().name).toBe('Membership');
+});
