@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 import appConfig from '../../../app.json';
 import { failWithCode } from '../../../dev/fakes/fakeApi';
 import {
@@ -34,7 +34,7 @@ const renderUntilCached = async options => {
 };
 
 const restartOffline = async options => {
-  cleanup();
+  await cleanupAsync();
   await setDeviceConnected(false);
   return renderApp(options);
 };
@@ -61,7 +61,7 @@ test('the banner says when the data was last updated', async () => {
 
 test('Home renders from the cache before any response arrives', async () => {
   await renderUntilCached();
-  cleanup();
+  await cleanupAsync();
   const waitForever = () => new Promise(() => {});
 
   await renderApp({

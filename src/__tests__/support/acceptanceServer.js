@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 import { fetchBody } from '../../../dev/testing/apiClient';
 import { setClock } from '../../../dev/testing/fixtures';
 import { TEST_NOW } from './device';
@@ -33,14 +33,14 @@ export const setUpAcceptanceServer = () => {
 };
 
 /** Closes any running App and starts it again with the same storage. Returns its adapters. */
-export const restartApp = (server, adapters) => {
-  cleanup();
+export const restartApp = async (server, adapters) => {
+  await cleanupAsync();
   return launchApp({ baseURL: server.baseUrl, adapter: 'fetch' }, adapters);
 };
 
 /** Starts the App as testUser on their own phone: as staff of shop if given, else as a customer. */
 export const launchAppAs = async (server, testUser, shop) => {
-  cleanup();
+  await cleanupAsync();
   await AsyncStorage.clear();
   const user = await fetchBody(testUser.get('/me'));
   await storeSession({ token: testUser.token, user, activeShopId: shop?.id });
