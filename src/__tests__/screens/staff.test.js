@@ -73,6 +73,17 @@ test('cancelling the confirmation revokes nothing', async () => {
   expect(fakeApi.listRequests('POST /staff/:id/revoke')).toEqual([]);
 });
 
+test('revoking after an unsaved role change returns to the list', async () => {
+  await renderStaff();
+  await pressButton('Divya');
+  await pressRadio('Collector');
+
+  await pressButton('Revoke access');
+  await pressDialogButton('Revoke');
+
+  expect(await screen.findByText('Invite staff')).toBeOnTheScreen();
+});
+
 test('the owner withdraws an invitation', async () => {
   const { fakeApi } = await renderStaff();
   await pressButton('90000 00005');

@@ -5,7 +5,7 @@ import QRCode from 'react-native-qrcode-svg';
 import { AppText, Column, Logo } from '../../../components/common';
 import { colors, radii, spacing } from '../../../constants';
 
-const QR_CODE_SIZE = 190;
+const QR_CODE_SIZE = 168;
 
 /** ref is the view to capture as an image. */
 export const ShopCodePoster = ({ ref, shopName, shopCode }) => {
@@ -19,7 +19,12 @@ export const ShopCodePoster = ({ ref, shopName, shopCode }) => {
         </AppText>
       </Column>
       <Column gap="lg" style={styles.body}>
-        <View accessible role="img" aria-label={t('shops.code.qrCode')}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('shops.code.qrCode')}
+          style={styles.qrCode}
+        >
           <QRCode
             value={formatShopQrText(shopCode)}
             size={QR_CODE_SIZE}
@@ -61,6 +66,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.teal,
   },
   body: { alignItems: 'center', padding: spacing.xl },
+  // Scanners need a blank margin of four modules.
+  qrCode: { marginTop: spacing.sm, marginBottom: spacing.lg },
   codeBox: {
     alignSelf: 'stretch',
     padding: spacing.sm,

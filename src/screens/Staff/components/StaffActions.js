@@ -39,7 +39,7 @@ const ConfirmedActionButton = ({
     });
     if (isConfirmed) {
       // The action supersedes an unsaved role, which would trigger the discard dialog.
-      form.reset();
+      form.reset(undefined, { keepDirtyValues: false });
       await runMutation(member.id).unwrap();
       showSuccess(getText('success'));
       onDone();
