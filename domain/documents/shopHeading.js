@@ -1,5 +1,5 @@
 import { getInitials } from '../format.js';
-import { formatPhone } from '../phone.js';
+import { formatShopPhone } from '../shopPhone.js';
 
 export const joinParts = parts => parts.filter(Boolean).join(' · ');
 
@@ -8,7 +8,7 @@ export const buildShopHeading = ({ name, address, phone, gstin }, t) => ({
   name,
   initials: getInitials(name),
   lines: [
-    joinParts([address, phone && formatPhone(phone)]),
+    joinParts([address, phone && formatShopPhone(phone)]),
     gstin && t('documents.gstin', { gstin }),
   ].filter(Boolean),
 });

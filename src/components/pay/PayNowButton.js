@@ -1,6 +1,53 @@
 import { countPayableInstalments } from '@ponthuli/domain/schedule.js';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../common';
+import { PaymentSheet } from './PaymentSheet';
 
 export const canPayFromApp = (membership, shop) =>
   shop.paymentMethods.length > 0 && countPayableInstalments(membership) > 0;
 
-export const PayNowButton = () => null;
+/** Opens the payment sheet, which stays open if a refetch then hides the button. */
+export const PayNowButton = ({
+  membership,
+  shop,
+  fill,
+  hasAmountLabel = false,
+  isHidden = false,
+}) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { id: membershipId, instalment } = membership;
+
+  const openPayment = (routeName, payment) => {
+    setIsSheetOpen(false);
+    navigation.navigate(routeName, { membershipId, paymentId: payment.id });
+  };
+
+  return (
+    <>
+      {!isHidden && canPayFromApp(membership, shop) && (
+        <Button
+          requiresNetwork
+          fill={fill}
+          label={
+            hasAmountLabel && instalment
+              ? t('pay.payNowAmount', { amount: instalment })
+              : t('pay.payNow')
+          }
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
+      {isSheetOpen && (
+        <PaymentSheet
+          membership={membership}
+          shop={shop}
+          onOpenPayment={openPayment}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+};

@@ -1,15 +1,12 @@
 import { captureRef } from 'react-native-view-shot';
 import { useAdapters } from '../../context/AdaptersContext';
 
-// An imported passbook number can contain any character, including a path separator.
-const UNSAFE_FILE_NAME_CHARACTERS = /[^A-Za-z0-9-]+/g;
-
 /** Renders documents on the phone, so sharing needs no network. baseName has no extension. */
 export const useDocumentSharing = () => {
   const { pdfRenderer, fileStorage, fileSharer } = useAdapters();
 
   const storeFile = async (sourceUri, { baseName, extension, mimeType }) => {
-    const fileName = `${baseName.replace(UNSAFE_FILE_NAME_CHARACTERS, '_')}.${extension}`;
+    const fileName = `${baseName}.${extension}`;
     const uri = await fileStorage.copyFile({ fileName, sourceUri });
     return { uri, fileName, mimeType };
   };

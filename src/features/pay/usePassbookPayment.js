@@ -4,8 +4,9 @@ import { useGetMembershipQuery } from '../savings/savingsApi';
 const NOT_FOUND_ERROR = { status: 404, code: 'NOT_FOUND' };
 
 /**
- * Returns a query result whose currentData is one payment. It reads the membership, which
- * is in the offline cache. With requiresBill, a payment that has no bill counts as missing.
+ * Returns a query result whose currentData is one payment. It reads, and adds, the
+ * membership, which is in the offline cache. With requiresBill, a payment that has no bill
+ * counts as missing.
  */
 export const usePassbookPayment = (
   { membershipId, paymentId },
@@ -20,6 +21,7 @@ export const usePassbookPayment = (
   const isMissing = !payment && query.fulfilledTimeStamp >= mountedAt;
   return {
     ...query,
+    membership: query.currentData,
     currentData: payment,
     error: isMissing ? NOT_FOUND_ERROR : query.error,
   };

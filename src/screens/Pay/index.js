@@ -1,1 +1,7 @@
-export const payScreens = {};
+import { CheckoutScreen } from './CheckoutScreen';
+import { PaymentResultScreen } from './PaymentResultScreen';
+
+export const payScreens = {
+  Checkout: CheckoutScreen,
+  PaymentResult: PaymentResultScreen,
+};
