@@ -7,11 +7,13 @@ import { runCommand } from './runCommand.js';
 const OUTPUT_DIRECTORY = 'build/native';
 
 const checkCodegen = async platform => {
-  await runCommand('npx', [
-    'react-native',
-    'codegen',
-    `--platform=${platform}`,
+  await runCommand('node', [
+    'node_modules/react-native/scripts/generate-codegen-artifacts.js',
+    `--path=${process.cwd()}`,
+    `--targetPlatform=${platform}`,
     `--outputPath=${OUTPUT_DIRECTORY}/codegen-${platform}`,
+    // Without this flag, the code for React Native's own modules is written to node_modules.
+    '--forceOutputPath',
   ]);
   console.log(`${platform}: codegen succeeded`);
 };
