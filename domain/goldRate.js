@@ -15,15 +15,17 @@ const isLargeChange = (previousRate, rate) =>
     .abs()
     .gt(Big(previousRate).times(LARGE_CHANGE_RATIO));
 
-/** Returns { purity, previousRate, rate } for the first rate that moves by more than 5%. */
+/** Returns { field, purity, previousRate, rate } for the first rate that moves by more than 5%. */
 export const findLargeRateChange = (previousGoldRate, goldRate) =>
   [
     {
+      field: 'rate22k',
       purity: '22K',
       previousRate: previousGoldRate.rate22k,
       rate: goldRate.rate22k,
     },
     {
+      field: 'rate24k',
       purity: '24K',
       previousRate: previousGoldRate.rate24k,
       rate: goldRate.rate24k,

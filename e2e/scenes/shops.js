@@ -27,6 +27,18 @@ const createEmptyShop = async ({ server }) => {
   return { user, shop: { ...shop, owner: user }, shopId: shop.id };
 };
 
+const addEmptyShopToHome = async preview => {
+  const { shop, shopId } = await createEmptyShop(preview);
+  await setTestGoldRate(
+    shop,
+    12680,
+    addDays(toBusinessDate(shop.createdAt), -3),
+  );
+  const user = await createTestUser(preview.server);
+  await fetchBody(user.post('/me/shops', { shopId }));
+  return { user, shopId };
+};
+
 const getDemoShopId = ({ shop }) => ({ shopId: shop.id });
 
 /** Returns an openScreen that opens routeName and then runs interact, if given. */
@@ -70,22 +82,12 @@ export default [
   },
   {
     name: 'shops-page-empty',
-    role: 'customer',
-    prepareData: async preview => {
-      const { shop } = await createEmptyShop(preview);
-      await setTestGoldRate(
-        shop,
-        12680,
-        addDays(toBusinessDate(shop.createdAt), -3),
-      );
-      return { shopId: shop.id };
-    },
+    prepareData: addEmptyShopToHome,
     openScreen: openRoute('Shop'),
   },
   {
     name: 'shops-page-remove',
-    role: 'customer',
-    prepareData: getDemoShopId,
+    prepareData: addEmptyShopToHome,
     openScreen: openRoute('Shop', ({ pressButton, t }) =>
       pressButton(t('shops.remove.label')),
     ),

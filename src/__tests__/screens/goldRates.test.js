@@ -107,6 +107,17 @@ describe('the editor', () => {
       );
     },
   );
+
+  test('leaving after a cancelled confirmation asks about the typed rate', async () => {
+    await renderEditor();
+    await fillField(RATE_22K_LABEL, '1,200');
+    await pressButton('Save rate');
+    await pressDialogButton('Edit');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+  });
 });
 
 describe('the history', () => {

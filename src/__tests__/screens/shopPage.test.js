@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { failWithCode } from '../../../dev/fakes/fakeApi';
-import { SCHEME, SHOP } from '../../../dev/fakes/responses/entities';
+import {
+  MEMBERSHIP,
+  SCHEME,
+  SHOP,
+} from '../../../dev/fakes/responses/entities';
 import shopResponses from '../../../dev/fakes/responses/shops';
 import {
   pressButton,
@@ -17,6 +21,7 @@ const renderShop = (shopFields, responses) =>
     params: { shopId: SHOP.id },
     responses: {
       ...shopResponses,
+      'GET /home': { shops: [{ ...SHOP, memberships: [] }] },
       'GET /shops/:id': { ...SHOP, schemes: [SCHEME], ...shopFields },
       ...responses,
     },
@@ -104,4 +109,14 @@ test('a refused removal shows the reason', async () => {
   expect(
     await screen.findByText('You still have an open passbook at this shop.'),
   ).toBeOnTheScreen();
+});
+
+test('a shop with an open membership has no Remove button', async () => {
+  await renderShop(
+    {},
+    { 'GET /home': { shops: [{ ...SHOP, memberships: [MEMBERSHIP] }] } },
+  );
+
+  await screen.findByText('24K today');
+  expect(screen.queryByText('Remove this shop')).toBeNull();
 });

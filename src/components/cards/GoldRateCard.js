@@ -1,14 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, spacing } from '../../constants';
-import { AppText, Card, Column, IconButton, Row, Touchable } from '../common';
+import {
+  AppText,
+  Card,
+  Column,
+  Icon,
+  IconButton,
+  Row,
+  Touchable,
+} from '../common';
 import { describeRateDate } from './GoldRateStrip';
+
+// Fits a five-digit rate. A longer label wraps, so the figures stay side by side.
+const MIN_FIGURE_WIDTH = 98;
 
 const RateFigure = ({ purity, date, rate }) => {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
-    <Column style={styles.figure}>
+    <Column style={[styles.figure, { width: MIN_FIGURE_WIDTH * fontScale }]}>
       <AppText variant="caption" color={colors.textSecondary}>
         {describeRateDate(t, purity, date)}
       </AppText>
@@ -31,9 +43,9 @@ export const GoldRateCard = ({ shopId, goldRate, onEdit }) => {
           <Touchable
             accessibilityHint={t('goldRates.history')}
             onPress={() => navigation.navigate('RateHistory', { shopId })}
-            style={styles.figures}
+            style={styles.historyButton}
           >
-            <Row wrap>
+            <Row gap="sm" wrap style={styles.figures}>
               <RateFigure
                 purity="22K"
                 date={goldRate.date}
@@ -45,6 +57,7 @@ export const GoldRateCard = ({ shopId, goldRate, onEdit }) => {
                 rate={goldRate.rate24k}
               />
             </Row>
+            {!onEdit && <Icon name="chart-line" color={colors.textSecondary} />}
           </Touchable>
         ) : (
           <AppText color={colors.textSecondary}>
@@ -71,6 +84,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingVertical: spacing.md,
   },
-  figures: { justifyContent: 'center' },
+  historyButton: { flexDirection: 'row', alignItems: 'center' },
+  figures: { flex: 1 },
   figure: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,5 +1,7 @@
 import { isMobilePhone } from '@ponthuli/domain/shopPhone.js';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants';
 import { callPhone, openWhatsAppChat } from '../../utils/contactLinks';
 import { Button, Row } from '../common';
 
@@ -15,6 +17,7 @@ export const ShopContactButtons = ({ shop: { phone }, message }) => {
       <Button
         fill
         variant="outline"
+        style={styles.button}
         icon="phone-outline"
         label={t('shops.call')}
         onPress={() => callPhone(phone)}
@@ -23,6 +26,7 @@ export const ShopContactButtons = ({ shop: { phone }, message }) => {
         <Button
           fill
           variant="outline"
+          style={styles.button}
           icon="whatsapp"
           label={t('shops.whatsApp')}
           onPress={() => openWhatsAppChat(phone, message)}
@@ -31,3 +35,7 @@ export const ShopContactButtons = ({ shop: { phone }, message }) => {
     </Row>
   );
 };
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: spacing.sm },
+});

@@ -47,6 +47,7 @@ export const useGoldRateForm = ({ shopId, date, currentRate, onSaved }) => {
       const largeChange =
         currentRate && findLargeRateChange(currentRate, goldRate);
       if (largeChange && !(await confirmLargeChange(largeChange))) {
+        form.setError(largeChange.field, { message: 'INVALID_VALUE' });
         return;
       }
       await setGoldRate(goldRate).unwrap();

@@ -43,7 +43,7 @@ export const GoldRateEditorScreen = ({ navigation, route }) => {
       title={t('goldRates.title')}
       submitLabel={t('goldRates.save')}
     >
-      <Field label={t('goldRates.date')}>
+      <Field label={t('goldRates.date')} error={form.formState.errors.date}>
         <DateInput
           label={t('goldRates.date')}
           value={date}

@@ -82,7 +82,7 @@ export const RateHistoryScreen = ({ navigation, route }) => {
             message={t('goldRates.emptyHelp')}
             action={{
               variant: 'outline',
-              label: t('shops.refresh'),
+              label: t('catalogue.checkAgain'),
               onPress: query.refetch,
             }}
           />

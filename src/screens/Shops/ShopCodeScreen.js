@@ -31,7 +31,7 @@ export const ShopCodeScreen = () => {
           <Button
             fill
             icon="whatsapp"
-            label={t('shops.code.shareToWhatsApp')}
+            label={t('bills.shareToWhatsApp')}
             isLoading={isSharing}
             onPress={() => sharePoster(shareImageToWhatsApp)}
           />
