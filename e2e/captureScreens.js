@@ -13,13 +13,15 @@ const VARIANTS = [
   { locale: 'ta', width: 320 },
 ];
 
-const captureScene = async (preview, scene) => {
+const captureScene = async (preview, scene, reusedPage) => {
   const sceneData = await prepareScene(preview, scene);
   const images = [];
   for (const variant of VARIANTS) {
-    const page = await openScene(preview, scene, sceneData, variant);
+    const page = await openScene(preview, scene, sceneData, {
+      ...variant,
+      reusedPage,
+    });
     images.push(await page.screenshot());
-    await page.close();
   }
   const outputPath = `${OUTPUT_DIRECTORY}/${scene.name}.png`;
   await sharp(images, {
@@ -32,10 +34,11 @@ const prefixes = process.argv.length > 2 ? process.argv.slice(2) : [''];
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 buildPreview();
 const preview = await startPreview();
+const sharedPage = await preview.createPage();
 for (const scene of SCENES.filter(({ name }) =>
   prefixes.some(prefix => name.startsWith(prefix)),
 )) {
-  await captureScene(preview, scene).catch(error => {
+  await captureScene(preview, scene, sharedPage).catch(error => {
     console.error(`Scene ${scene.name} failed: ${error.message}`);
     process.exitCode = 1;
   });

@@ -27,16 +27,11 @@ export const prepareScene = async (preview, { role, prepareData }) => {
 };
 
 /** Returns a page that shows scene. sceneData comes from prepareScene. */
-export const openScene = async (
-  preview,
-  scene,
-  sceneData,
-  { locale, width },
-) => {
-  const page = await preview.openApp({ ...sceneData, locale, width });
+export const openScene = async (preview, scene, sceneData, options) => {
+  const page = await preview.openApp({ ...sceneData, ...options });
   await scene.openScreen?.({
     ...sceneData,
-    ...createPageActions(page, locale),
+    ...createPageActions(page, options.locale),
   });
   await page.getByRole('progressbar').first().waitFor({ state: 'detached' });
   await page.waitForTimeout(ANIMATION_DURATION_MS);

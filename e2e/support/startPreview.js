@@ -14,8 +14,14 @@ import { launchBrowser } from './launchBrowser.js';
 
 const VIEWPORT_HEIGHTS = { 320: 640, 390: 800 };
 
+const replaceLocalStorage = ([key, value]) => {
+  localStorage.clear();
+  localStorage.setItem(key, value);
+};
+
 const servePreview = async () => {
   const app = express();
+  app.get('/blank', (request, response) => response.send('<!doctype html>'));
   app.get('/dev/preview/index.bundle', (request, response) =>
     response.sendFile('index.js', { root: PREVIEW_DIRECTORY }),
   );
@@ -49,30 +55,40 @@ export const startPreview = async () => {
   const origin = `http://127.0.0.1:${httpServer.address().port}`;
   const browser = await launchBrowser();
 
-  /** Opens the app on a new phone: signed out, as user, or as user in the staff role of shop. */
-  const openApp = async ({ user, shop, locale = 'en', width = 390 } = {}) => {
+  const createPage = async () => {
+    const page = await browser.newPage();
+    await page.addInitScript(
+      `window.previewApiUrl = ${JSON.stringify(server.baseUrl)}`,
+    );
+    return page;
+  };
+
+  /**
+   * Opens a fresh install: signed out, as user, or as user in the staff role of shop.
+   * Passing reusedPage is much faster than creating a page.
+   */
+  const openApp = async ({
+    user,
+    shop,
+    locale = 'en',
+    width = 390,
+    reusedPage,
+  } = {}) => {
     const session = {
       token: user?.token,
       user: user && (await fetchBody(user.get('/me'))),
       activeShopId: shop?.id,
       locale,
     };
-    const page = await browser.newPage({
-      viewport: { width, height: VIEWPORT_HEIGHTS[width] },
-      storageState: {
-        origins: [
-          {
-            origin,
-            localStorage: [
-              { name: SESSION_STORAGE_KEY, value: serializeSession(session) },
-            ],
-          },
-        ],
-      },
-    });
-    await page.addInitScript(
-      `window.previewApiUrl = ${JSON.stringify(server.baseUrl)}`,
-    );
+    const page = reusedPage ?? (await createPage());
+    await page.setViewportSize({ width, height: VIEWPORT_HEIGHTS[width] });
+    await page.context().setOffline(false);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    await page.goto(`${origin}/blank`);
+    await page.evaluate(replaceLocalStorage, [
+      SESSION_STORAGE_KEY,
+      serializeSession(session),
+    ]);
     await page.goto(origin);
     await page.waitForFunction('window.navigationRef?.isReady()');
     return page;
@@ -88,6 +104,7 @@ export const startPreview = async () => {
     server,
     browser,
     ...(await signInDemoUsers(server)),
+    createPage,
     openApp,
     stopPreview,
   };
