@@ -54,6 +54,16 @@ export const PaymentSheet = ({
 
   return (
     <Sheet title={t('pay.sheetTitle')} onClose={onClose}>
+      {shop.paymentMethods.length > 1 && (
+        <SegmentedControl
+          options={shop.paymentMethods.map(value => ({
+            value,
+            label: t(`pay.method.${value}`),
+          }))}
+          value={method}
+          onChange={setSelectedMethod}
+        />
+      )}
       <FormProvider {...form}>
         <PaymentSummary
           membership={membership}
@@ -64,16 +74,6 @@ export const PaymentSheet = ({
           payments={payments}
           onOpen={payment => onOpenPayment('PaymentResult', payment)}
         />
-        {shop.paymentMethods.length > 1 && (
-          <SegmentedControl
-            options={shop.paymentMethods.map(value => ({
-              value,
-              label: t(`pay.method.${value}`),
-            }))}
-            value={method}
-            onChange={setSelectedMethod}
-          />
-        )}
         {isRateMissing && (
           <Notice tone="warning" message={t(`pay.rateMissing.${method}`)} />
         )}

@@ -2,9 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { colors, radii, spacing } from '../../constants';
-
-const buildUpiUri = ({ upiId, name }, amount) =>
-  `upi://pay?pa=${upiId}&pn=${encodeURIComponent(name)}&am=${amount.toFixed(2)}&cu=INR`;
+import { buildUpiUri } from '../../features/pay/upiUri';
 
 /** The QR code that pays amount, in rupees, to shop.upiId. */
 export const UpiQrCode = ({ shop, amount, size = 200 }) => {

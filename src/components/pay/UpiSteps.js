@@ -19,7 +19,7 @@ const TransferStep = ({ shop, amount }) => {
           {shop.upiId}
         </AppText>
         <IconButton
-          icon="content-copy"
+          icon="share-variant"
           label={t('pay.upi.shareId')}
           onPress={shareUpiId}
         />

@@ -20,14 +20,18 @@ export const useDocumentSharing = () => {
     await fileSharer.shareFile(file);
   };
 
-  const shareImageToWhatsApp = async (viewRef, baseName) => {
-    const file = await storeFile(await captureRef(viewRef, { format: 'png' }), {
+  const captureImage = async (viewRef, baseName) =>
+    storeFile(await captureRef(viewRef, { format: 'png' }), {
       baseName,
       extension: 'png',
       mimeType: 'image/png',
     });
-    await fileSharer.shareToWhatsApp(file);
-  };
 
-  return { sharePdf, shareImageToWhatsApp };
+  const shareImage = async (viewRef, baseName) =>
+    fileSharer.shareFile(await captureImage(viewRef, baseName));
+
+  const shareImageToWhatsApp = async (viewRef, baseName) =>
+    fileSharer.shareToWhatsApp(await captureImage(viewRef, baseName));
+
+  return { sharePdf, shareImage, shareImageToWhatsApp };
 };

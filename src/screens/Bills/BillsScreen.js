@@ -104,7 +104,7 @@ export const BillsScreen = ({ navigation, route }) => {
   return (
     <QueryScreen
       query={query}
-      title={t('savings.bills')}
+      title={t('bills.title')}
       renderFooter={membership => (
         <Button
           icon="file-pdf-box"
