@@ -130,6 +130,24 @@ test('a payment after a confirmed one has a new idempotency key', async () => {
   await waitFor(() => expect(new Set(listSentKeys(fakeApi)).size).toBe(2));
 });
 
+test('a request that fails after the user left the form still shows its error', async () => {
+  let releaseResponse;
+  const responseDelay = new Promise(resolve => {
+    releaseResponse = resolve;
+  });
+  await openForm('collector', {
+    [RECORD_ROUTE]: () =>
+      responseDelay.then(failWithCode('CASH_LIMIT_REACHED')),
+  });
+  await pressButton('Record ₹1,000');
+  await pressButton('Back');
+  await waitForRoute({ name: 'DashboardTab' });
+
+  releaseResponse();
+
+  expect(await screen.findByText(/Cash must stay below/)).toBeOnTheScreen();
+});
+
 describe('after a timeout', () => {
   let fakeApi;
   let firstKey;

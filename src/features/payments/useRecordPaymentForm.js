@@ -26,23 +26,32 @@ export const useRecordPaymentForm = membership => {
   const verifyAndOpenBills = useVerifyAndOpenBills();
   const sendIdempotentRequest = useIdempotentRequest(`record:${membership.id}`);
 
-  // The payments are saved, so the form must not stay open for another submit.
-  const showVerificationError = (payments, error) => {
-    if (navigation.isFocused()) {
-      navigation.replace('UnverifiedPayment', { payments, error });
-    } else {
-      showError(error);
+  const savePayments = async data => {
+    try {
+      const { items } = await sendIdempotentRequest(headers =>
+        recordPayments({ headers, data }).unwrap(),
+      );
+      return items;
+    } catch (cause) {
+      const error = {
+        ...cause,
+        details: { context: 'payment', ...cause.details },
+      };
+      // A user who left during the request cannot see the form's error.
+      if (!navigation.isFocused()) {
+        showError(error);
+      }
+      throw error;
     }
   };
 
-  const submitPayments = async (data, options) => {
-    const { items: payments } = await sendIdempotentRequest(headers =>
-      recordPayments({ headers, data }).unwrap(),
-    );
-    if (options?.shouldVerify) {
-      await verifyAndOpenBills(payments).catch(error =>
-        showVerificationError(payments, error),
-      );
+  // The payments are saved, so the form must not stay open for another submit.
+  const closeWithPendingPayments = (payments, verificationError) => {
+    if (verificationError && navigation.isFocused()) {
+      navigation.replace('UnverifiedPayment', {
+        payments,
+        error: verificationError,
+      });
       return;
     }
     showSuccess(
@@ -50,6 +59,17 @@ export const useRecordPaymentForm = membership => {
     );
     if (navigation.isFocused()) {
       navigation.goBack();
+    }
+  };
+
+  const submitPayments = async (data, options) => {
+    const payments = await savePayments(data);
+    if (options?.shouldVerify) {
+      await verifyAndOpenBills(payments).catch(error =>
+        closeWithPendingPayments(payments, error),
+      );
+    } else {
+      closeWithPendingPayments(payments);
     }
   };
 

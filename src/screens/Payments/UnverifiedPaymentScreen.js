@@ -10,6 +10,7 @@ import { translateError } from '../../utils/messages';
 /** Replaces Record payment when "Save and verify" saved the payments but could not verify them. */
 export const UnverifiedPaymentScreen = ({ navigation, route }) => {
   const { payments, error } = route.params;
+  const isRateMissing = error?.code === 'GOLD_RATE_REQUIRED';
   const { t } = useTranslation();
   const verifyAndOpenBills = useVerifyAndOpenBills();
   const [retryVerification, isVerifying] = useVerifyAction(() =>
@@ -29,8 +30,12 @@ export const UnverifiedPaymentScreen = ({ navigation, route }) => {
           <Button
             requiresNetwork
             isLoading={isVerifying}
-            label={t('payments.unverified.verifyNow')}
-            onPress={retryVerification}
+            label={t(
+              isRateMissing
+                ? 'payments.rateRequired.action'
+                : 'payments.unverified.verifyNow',
+            )}
+            onPress={isRateMissing ? openRateEditor : retryVerification}
           />
           <Button
             variant="text"
@@ -49,14 +54,6 @@ export const UnverifiedPaymentScreen = ({ navigation, route }) => {
         message={t('payments.unverified.message')}
       >
         {error && <Notice tone="warning" message={translateError(error)} />}
-        {error?.code === 'GOLD_RATE_REQUIRED' && (
-          <Button
-            variant="outline"
-            icon="gold"
-            label={t('payments.rateRequired.action')}
-            onPress={openRateEditor}
-          />
-        )}
       </EmptyState>
     </Screen>
   );

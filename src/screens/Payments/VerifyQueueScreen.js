@@ -73,6 +73,7 @@ export const VerifyQueueScreen = () => {
       isFirst={index === 0}
       isLast={index === payments.length - 1}
       isVerifier={isVerifier}
+      isRecorderShown={isVerifier && !collector}
       isSelectable={selection.isSelectable(item)}
       isSelected={selectedPayments.includes(item)}
       onSelect={isSelected => selection.setSelected(item.id, isSelected)}

@@ -18,14 +18,14 @@ import {
 } from '../../../features/payments/describePayment';
 import { Checkbox } from './Checkbox';
 
-const QueueEntry = ({ payment }) => {
+const QueueEntry = ({ payment, isRecorderShown }) => {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const warnings = listPaymentWarnings(payment);
   const details = [
     t('payments.passbookNumber', { passbookNumber: payment.passbookNumber }),
     t(`terms.paymentMode.${payment.mode}`),
-    describeRecorder(t, payment),
+    isRecorderShown && describeRecorder(t, payment),
     describePaymentTime(payment, i18n.language),
     payment.reference,
   ];
@@ -68,6 +68,7 @@ export const QueueRow = ({
   isFirst,
   isLast,
   isVerifier,
+  isRecorderShown,
   isSelectable,
   isSelected,
   onSelect,
@@ -84,7 +85,7 @@ export const QueueRow = ({
     ) : (
       <View style={{ width: isVerifier ? TOUCH_TARGET_SIZE : spacing.lg }} />
     )}
-    <QueueEntry payment={payment} />
+    <QueueEntry payment={payment} isRecorderShown={isRecorderShown} />
   </View>
 );
 

@@ -19,7 +19,6 @@ import {
 import { useRecordPaymentForm } from '../../../features/payments/useRecordPaymentForm';
 import { useCanVerify } from '../../../features/payments/verificationHooks';
 import { useStaffRole } from '../../../features/session/sessionHooks';
-import { translateError } from '../../../utils/messages';
 import { getToday } from '../../../utils/today';
 import { InstalmentCountField } from './InstalmentCountField';
 import { UpiQrButton } from './UpiQrButton';
@@ -29,12 +28,6 @@ const MODE_ICONS = {
   upiManual: 'cellphone',
   cardManual: 'credit-card-outline',
 };
-
-const translateRecordError = error =>
-  translateError({
-    ...error,
-    details: { context: 'payment', ...error.details },
-  });
 
 const describeAmountHint = (
   t,
@@ -79,7 +72,6 @@ export const RecordPaymentForm = ({ membership }) => {
           ? t('payments.record.submit', { amount: total })
           : t('savings.recordPayment')
       }
-      formatError={translateRecordError}
       secondaryAction={
         canVerify(membership) && (
           <Button
