@@ -5,6 +5,7 @@ import { createQueryValues } from '../../db/queryValues.js';
 import { buildPage, createPageSchema } from '../../pagination.js';
 import {
   buildCustomerSearchQuery,
+  buildKeyLookup,
   searchPageSchema,
 } from '../search/searchQueries.js';
 import { CUSTOMER_COLUMNS } from './customerQueries.js';
@@ -17,9 +18,8 @@ const SUMMARY_JOINS = `
     SELECT coalesce(array_agg(passbook_number ORDER BY sort_key), '{}') AS passbook_numbers,
       min(next_due_date) AS next_due_date,
       coalesce(bool_or(status = 'pending'), false) AS has_join_request
-    FROM memberships
-    WHERE customer_id = c.user_id AND shop_id = c.shop_id
-      AND status IN ('pending', 'active', 'completed')
+    FROM ${buildKeyLookup('memberships', 'customer_id = c.user_id')} m
+    WHERE shop_id = c.shop_id AND status IN ('pending', 'active', 'completed')
   ) summary`;
 
 const namePageSchema = createPageSchema(
@@ -48,7 +48,8 @@ const searchCustomers = (db, page) => {
     db,
     `SELECT ${CUSTOMER_COLUMNS}, summary.*, matches.cursor
      FROM (${buildCustomerSearchQuery(addValue, page)}) matches
-     JOIN shop_customers c ON c.shop_id = ${addValue(page.shopId)} AND c.user_id = matches.id
+     JOIN LATERAL ${buildKeyLookup('shop_customers', 'user_id = matches.id')} c
+       ON c.shop_id = ${addValue(page.shopId)}
      ${SUMMARY_JOINS}
      ORDER BY matches.position`,
     values,

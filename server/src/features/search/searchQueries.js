@@ -11,6 +11,14 @@ export const searchPageSchema = createPageSchema(
 );
 
 /**
+ * Builds a subquery that reads table by keyCondition alone. OFFSET 0 stops the planner from
+ * using a hash join or a shop_id index instead. It prefers that index for a newly imported
+ * shop, which has no statistics yet, and then scans the whole shop for each row.
+ */
+export const buildKeyLookup = (table, keyCondition) =>
+  `(SELECT * FROM ${table} WHERE ${keyCondition} OFFSET 0)`;
+
+/**
  * Builds a subquery for one page of matches, with the columns id, position and cursor.
  * A result with several matching terms appears once, at the first of them.
  *
@@ -29,22 +37,20 @@ const buildSearchQuery = (addValue, page, target) => {
   const buildWordCondition = term =>
     `(${term} LIKE ALL(${patterns}) OR ${term} LIKE 'phone%')`;
 
-  // OFFSET 0 keeps the join a nested loop. A hash join would read every match, not one page.
   return `
     SELECT id, row_number() OVER (ORDER BY term, source_id, id) AS position,
       json_build_array(term, source_id, id) AS cursor
     FROM unnest(${prefixes}) prefix, LATERAL (
       SELECT t.term, t.source_id, result.id
-      FROM search_terms t, LATERAL (${target.resultQuery} OFFSET 0) result
+      FROM search_terms t, LATERAL (${target.resultQuery}) result
       WHERE t.shop_id = ${addValue(page.shopId)}
         AND t.term >= greatest(prefix COLLATE "C", ${lastTerm})
         AND t.term < prefix || chr(${MAX_CODE_POINT})
         AND ${buildWordCondition('t.term')}
         AND (t.term <> ${lastTerm} OR (t.source_id, result.id) > (${lastSourceId}, ${lastId}))
         AND NOT EXISTS (
-          SELECT FROM search_terms earlier
-          WHERE earlier.customer_id = t.customer_id AND earlier.shop_id = t.shop_id
-            AND ${target.termCondition}
+          SELECT FROM ${buildKeyLookup('search_terms', 'customer_id = t.customer_id')} earlier
+          WHERE earlier.shop_id = t.shop_id AND ${target.termCondition}
             AND earlier.term ^@ ANY(${prefixes}) AND ${buildWordCondition('earlier.term')}
             AND (earlier.term, earlier.source_id) < (t.term, t.source_id))
       ORDER BY t.term, t.source_id, result.id LIMIT ${rowLimit}
@@ -62,7 +68,7 @@ export const buildCustomerSearchQuery = (addValue, page) =>
 /** Matches a membership m that meets condition by its holder, passbook number or customer. */
 export const buildMembershipSearchQuery = (addValue, page, condition) =>
   buildSearchQuery(addValue, page, {
-    resultQuery: `SELECT m.id FROM memberships m
-      WHERE m.customer_id = t.customer_id AND t.source_id IN (m.id, m.customer_id) AND ${condition}`,
+    resultQuery: `SELECT m.id FROM ${buildKeyLookup('memberships', 'customer_id = t.customer_id')} m
+      WHERE t.source_id IN (m.id, m.customer_id) AND ${condition}`,
     termCondition: 'earlier.source_id IN (result.id, t.customer_id)',
   });
