@@ -24,6 +24,28 @@ const describeUpperLayers = group => ({
 
 const APP_RESTRICTIONS = [DEV_IMPORTS, NATIVE_IMPORTS, SERVER_IMPORTS];
 
+const HERMES_MESSAGE =
+  'Hermes lacks this API, or its result differs from Node.';
+const HERMES_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...['Intl', 'crypto', 'Buffer', 'Iterator', 'document', 'localStorage'].map(
+      name => ({ name, message: HERMES_MESSAGE }),
+    ),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      'toSorted',
+      'groupBy',
+      'fromAsync',
+      'toLocaleString',
+      'toLocaleDateString',
+      'toLocaleTimeString',
+    ].map(property => ({ property, message: HERMES_MESSAGE })),
+  ],
+};
+
 module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
@@ -54,6 +76,11 @@ module.exports = {
       rules: { 'no-console': 'off' },
     },
     { files: ['{dev/preview,e2e,bench}/**'], env: { browser: true } },
+    {
+      files: ['./index.js', 'App.js', '{src,domain}/**'],
+      excludedFiles: ['**/__tests__/**'],
+      rules: HERMES_RULES,
+    },
     restrictImports(['./index.js'], [DEV_IMPORTS, SERVER_IMPORTS]),
     restrictImports(['App.js', 'src/**'], APP_RESTRICTIONS),
     restrictImports(

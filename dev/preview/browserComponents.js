@@ -18,7 +18,7 @@ export const QrScanner = ({ onScan, style }) => {
     <View style={[styles.scanner, style]}>
       <Input
         aria-label="QR text"
-        placeholder="Type the QR text, then Enter"
+        placeholder="PONTHULI:<shop code>"
         value={text}
         onChangeText={setText}
         onSubmitEditing={() => onScan(text)}
@@ -63,7 +63,7 @@ export const DatePicker = ({
 const styles = StyleSheet.create({
   scanner: {
     justifyContent: 'center',
-    padding: spacing.lg,
+    padding: spacing.xxl + spacing.lg,
     backgroundColor: colors.text,
   },
 });

@@ -1,4 +1,5 @@
 import { addDays } from '@ponthuli/domain/dates.js';
+import { calculateRate24k } from '@ponthuli/domain/goldRate.js';
 import { normalizePhone } from '@ponthuli/domain/phone.js';
 import { setGoldRate } from '../../server/src/features/goldRates/setGoldRate.js';
 import { createScheme } from '../../server/src/features/schemes/saveScheme.js';
@@ -45,7 +46,7 @@ const seedGoldRates = async (context, actor) => {
     const date = addDays(context.clock.getToday(), -daysAgo);
     const rate22k =
       RATE_22K_TODAY - daysAgo * 5 + Math.round(Math.sin(daysAgo / 2) * 9) * 5;
-    const rate24k = Math.round((rate22k * 24) / 22);
+    const rate24k = calculateRate24k(rate22k);
     await setGoldRate(createContextOnDate(context, date), actor, {
       rate22k,
       rate24k,

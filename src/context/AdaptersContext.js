@@ -5,7 +5,7 @@ import { createContext, useContext } from 'react';
  *
  * httpClient           an axios instance
  * fileStorage          writeFile({ fileName, base64 }) and copyFile({ fileName, sourceUri })
- *                      resolve to a URI; deleteAllFiles()
+ *                      resolve to a URI, and copyFile removes its source; deleteAllFiles()
  * fileSharer           shareFile(file), shareToWhatsApp(file); file is { uri, fileName, mimeType }.
  *                      Both also resolve when the user cancels.
  * pdfRenderer          renderPdf(html) resolves to the URI of a temporary A4 PDF

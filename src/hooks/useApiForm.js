@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 /**
  * Creates a form that validates with a schema from domain/ and then awaits onSubmit(values).
@@ -52,7 +53,10 @@ export const useApiForm = ({
     isSubmittingRef.current = true;
     setSubmitError(null);
     try {
-      await form.handleSubmit(values => onSubmit(values, options))();
+      await form.handleSubmit(values => {
+        Keyboard.dismiss();
+        return onSubmit(values, options);
+      })();
     } catch (error) {
       showError(error);
     } finally {

@@ -11,6 +11,8 @@ export const createPool = (databaseUrl, logger) => {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Compiling a query takes longer than running any of these.
+    options: '-c jit=off',
     types,
   });
   // A lost connection emits 'error', which ends the process if nothing listens.

@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component } from 'react';
 import { i18n } from '../../locales';
 import { EmptyState } from './EmptyState';
@@ -8,6 +9,10 @@ export class ErrorBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  componentDidCatch() {
+    hideSplashScreen();
   }
 
   render() {

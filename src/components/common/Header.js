@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
   },
   title: {
     flex: 1,
+    paddingRight: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -41,6 +41,7 @@ export const PagedList = ({ query, header, emptyState, ...listProps }) => {
       refreshControl={refreshControl}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={ItemSeparator}
       ListHeaderComponent={

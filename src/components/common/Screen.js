@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../constants';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useRevealFocusedInput } from '../../hooks/useRevealFocusedInput';
 import { Header } from './Header';
 import { StaleDataBanner } from './StaleDataBanner';
 
@@ -39,11 +40,16 @@ export const Screen = ({
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const refreshControl = usePullToRefresh(query);
+  const revealProps = useRevealFocusedInput();
   useRefetchOnReturn(query);
 
   return (
     // Android's edge-to-edge window does not resize for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
       {headerProps.title !== undefined && <Header {...headerProps} />}
       {query && <StaleDataBanner query={query} />}
       {isScrollable ? (
@@ -52,6 +58,7 @@ export const Screen = ({
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
+          {...revealProps}
         >
           {children}
         </ScrollView>

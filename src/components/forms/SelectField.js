@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import {
   colors,
@@ -81,7 +81,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 0,
   },
-  menu: { borderRadius: radii.control, overflow: 'hidden' },
+  menu: {
+    // The library adds Android's status bar to an edge-to-edge position that includes it.
+    top: -(StatusBar.currentHeight ?? 0),
+    borderRadius: radii.control,
+    overflow: 'hidden',
+  },
   option: {
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: spacing.md,

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../constants';
+import { useRevealFocusedInput } from '../../hooks/useRevealFocusedInput';
 import { AppText, Button, Column, IconCircle, Row } from '../common';
 
 /** Open while mounted. For a plain confirmation, call useConfirm instead. */
@@ -25,6 +26,7 @@ export const Dialog = ({
 }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const revealProps = useRevealFocusedInput();
   return (
     <Modal
       transparent
@@ -40,6 +42,7 @@ export const Dialog = ({
         <ScrollView
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
+          {...revealProps}
         >
           <View
             testID="dialog"

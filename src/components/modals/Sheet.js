@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { colors, radii, spacing } from '../../constants';
 import { AppText, IconButton, Row } from '../common';
@@ -9,7 +9,7 @@ import { AppText, IconButton, Row } from '../common';
  * A bottom sheet, open while mounted. It covers flash messages, so show errors inside it
  * with Notice.
  */
-export const Sheet = ({ title, onClose, children }) => {
+export const Sheet = ({ title, footer, onClose, children }) => {
   const { t } = useTranslation();
   const sheetRef = useRef(null);
 
@@ -37,11 +37,13 @@ export const Sheet = ({ title, onClose, children }) => {
       </Row>
       <ScrollView
         testID="sheet"
+        style={styles.scrollView}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
       >
         {children}
       </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
     </ActionSheet>
   );
 };
@@ -57,5 +59,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
+  scrollView: { flexShrink: 1 },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
 });

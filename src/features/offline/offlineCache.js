@@ -4,6 +4,7 @@ import appConfig from '../../../app.json';
 const OFFLINE_ENDPOINTS = [
   'getHome',
   'getShop',
+  'getGoldRates',
   'getMembership',
   'getPayment',
   'getNotifications',

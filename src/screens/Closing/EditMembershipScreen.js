@@ -1,6 +1,7 @@
 import { editMembershipSchema } from '@ponthuli/domain/schemas/corrections.js';
 import { useTranslation } from 'react-i18next';
-import { NumberField, TextField } from '../../components/forms';
+import { NumberField } from '../../components/forms';
+import { HolderFields } from '../../components/forms/MembershipFields';
 import { useEditMembershipMutation } from '../../features/closing/closingApi';
 import { CorrectionForm } from './components/CorrectionForm';
 import { MembershipLoader } from './components/MembershipLoader';
@@ -17,17 +18,7 @@ const EditMembershipForm = ({ membership }) => {
       values={{ holderName, nomineeName, dueDay }}
       saveChange={editMembership}
     >
-      <TextField
-        name="holderName"
-        label={t('savings.holder')}
-        autoCapitalize="words"
-      />
-      <TextField
-        name="nomineeName"
-        label={t('savings.nominee')}
-        isOptional
-        autoCapitalize="words"
-      />
+      <HolderFields />
       <NumberField name="dueDay" label={t('savings.dueDay')} />
     </CorrectionForm>
   );
