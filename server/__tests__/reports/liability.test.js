@@ -2,6 +2,7 @@ import { fetchBody } from '../../../dev/testing/apiClient.js';
 import {
   createPendingPayment,
   createTestMembership,
+  createTestScheme,
   createTestShop,
   createVerifiedPayment,
   FIXED_SCHEME,
@@ -60,6 +61,25 @@ test('a scheme has one total over memberships that mature in different months', 
     { schemeName: 'Monthly 11', membershipCount: 2, rupeesOwed: 2000 },
     { schemeName: 'Gold Weight 11', membershipCount: 1, gramsOwed: 1.25 },
   ]);
+});
+
+test('an imported opening balance is owed, though never collected', async () => {
+  await createTestScheme(shop);
+  const csv = `name,mobile,scheme,start date,instalments paid
+Uma,9000200001,Monthly 11,2027-01-08,3`;
+
+  await fetchBody(
+    shop.owner
+      .post('/imports')
+      .field({ shopId: shop.id, dryRun: false })
+      .attach('file', Buffer.from(csv), 'register.csv'),
+  );
+
+  const report = await fetchBody(
+    shop.owner.get('/reports', { shopId: shop.id }),
+  );
+  expect(report.collectedTotal).toBe(0);
+  expect((await fetchLiability()).rupeesOwed).toBe(3000);
 });
 
 test('a pending payment is not owed', async () => {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Badge, ListCard, ListRow, Row } from '../../../components/common';
 import { radii, spacing } from '../../../constants';
 import { getToday } from '../../../utils/today';
-import { summarizeDesign } from '../designDisplay';
+import { ASPECT_RATIOS, summarizeDesign } from '../designDisplay';
 import { DesignCover } from './DesignCover';
 
 const STATUS_TONES = {
@@ -29,7 +29,11 @@ export const DesignRow = ({ design }) => {
     <ListCard>
       <ListRow
         leading={
-          <DesignCover design={design} isThumbnail style={styles.cover} />
+          <DesignCover
+            design={design}
+            isThumbnail
+            style={[styles.cover, { aspectRatio: ASPECT_RATIOS[design.kind] }]}
+          />
         }
         title={design.title}
         subtitle={summarizeDesign(design, t)}
@@ -49,6 +53,6 @@ export const DesignRow = ({ design }) => {
 };
 
 const styles = StyleSheet.create({
-  cover: { width: 72, height: 72, borderRadius: radii.control },
+  cover: { width: 80, borderRadius: radii.control },
   status: { marginTop: spacing.xs },
 });
