@@ -7,14 +7,14 @@ import { UploadStatusContext } from './UploadStatusContext';
 
 /**
  * A Screen for a form made with useApiForm. The footer has the submit error, the submit
- * button and secondaryAction. formatError can replace the error's usual translation.
+ * button and secondaryAction.
  */
 export const FormScreen = ({
   form,
   submitLabel,
   submitVariant,
   secondaryAction,
-  formatError = translateError,
+
   ...screenProps
 }) => {
   const [isUploading, setIsUploading] = useState(false);
@@ -26,7 +26,10 @@ export const FormScreen = ({
           footer={
             <>
               {form.submitError && (
-                <Notice tone="error" message={formatError(form.submitError)} />
+                <Notice
+                  tone="error"
+                  message={translateError(form.submitError)}
+                />
               )}
               <Button
                 label={submitLabel}

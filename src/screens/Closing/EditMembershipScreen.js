@@ -1,7 +1,9 @@
 import { editMembershipSchema } from '@ponthuli/domain/schemas/corrections.js';
 import { useTranslation } from 'react-i18next';
-import { NumberField } from '../../components/forms';
-import { HolderFields } from '../../components/forms/MembershipFields';
+import {
+  DueDayField,
+  HolderFields,
+} from '../../components/forms/MembershipFields';
 import { useEditMembershipMutation } from '../../features/closing/closingApi';
 import { CorrectionForm } from './components/CorrectionForm';
 import { MembershipLoader } from './components/MembershipLoader';
@@ -19,7 +21,7 @@ const EditMembershipForm = ({ membership }) => {
       saveChange={editMembership}
     >
       <HolderFields />
-      <NumberField name="dueDay" label={t('savings.dueDay')} />
+      <DueDayField />
     </CorrectionForm>
   );
 };
