@@ -7,6 +7,7 @@ import {
   IconCircle,
   QueryScreen,
 } from '../../components/common';
+import { canPayFromApp } from '../../components/pay/PayNowButton';
 import { colors, spacing } from '../../constants';
 import { getPaymentOutcome } from '../../features/pay/paymentOutcome';
 import { usePolledPayment } from '../../features/pay/usePolledPayment';
@@ -44,16 +45,20 @@ const OutcomeSummary = ({ outcome }) => {
 export const PaymentResultScreen = ({ navigation, route: { params } }) => {
   const { t } = useTranslation();
   const query = usePolledPayment(params);
-  const shopPhone = query.membership?.shop.phone;
 
   const getSecondaryAction = payment => {
+    const { membership } = query;
+    const { shop } = membership;
     if (payment.bill) {
       return {
         label: t('pay.result.viewBill'),
         onPress: () => navigation.navigate('Bill', params),
       };
     }
-    if (getPaymentOutcome(payment) === 'awaitingGateway') {
+    if (
+      getPaymentOutcome(payment) === 'awaitingGateway' &&
+      canPayFromApp(membership, shop)
+    ) {
       return {
         label: t('pay.result.resumeCheckout'),
         requiresNetwork: true,
@@ -61,9 +66,9 @@ export const PaymentResultScreen = ({ navigation, route: { params } }) => {
       };
     }
     return (
-      shopPhone && {
+      shop.phone && {
         label: t('pay.result.callShop'),
-        onPress: () => callPhone(shopPhone),
+        onPress: () => callPhone(shop.phone),
       }
     );
   };
