@@ -8,9 +8,9 @@ import { showSuccess } from '../../../utils/messages';
 export const DeleteDesignButton = ({ design, onDeleted }) => {
   const { t } = useTranslation();
   const confirmAction = useConfirm();
-  const [deleteDesign] = useDeleteDesignMutation();
+  const [deleteDesign, { isLoading }] = useDeleteDesignMutation();
 
-  const [confirmAndDelete, isDeleting] = useAction(async () => {
+  const [confirmAndDelete] = useAction(async () => {
     const isConfirmed = await confirmAction({
       title: t('catalogue.deleteTitle', { title: design.title }),
       message: t('catalogue.deleteMessage'),
@@ -30,7 +30,7 @@ export const DeleteDesignButton = ({ design, onDeleted }) => {
       icon="trash-can-outline"
       label={t('common.delete')}
       requiresNetwork
-      isLoading={isDeleting}
+      isLoading={isLoading}
       onPress={confirmAndDelete}
     />
   );
