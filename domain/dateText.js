@@ -3,6 +3,7 @@ import { toBusinessDate } from './dates.js';
 import ta from './locales/ta/units.json' with { type: 'json' };
 
 const MAX_TEXT_LENGTH = 60;
+const ENGLISH_MONTHS = moment.months();
 const ZONED_TIMESTAMP = /^\d{4}-\d\d-\d\d[T ][\d:.]+(Z|[+-]\d\d:?\d\d)$/;
 const TIME_SUFFIX = /[T\s]+\d{1,2}:\d\d(:\d\d(\.\d+)?)?\s*([ap]m)?$/i;
 const WEEKDAY_PREFIX = /^(sun|mon|tue|wed|thu|fri|sat)[a-z]*/i;
@@ -23,14 +24,11 @@ const DATE_FORMATS = [
 
 /** Converts an English or Tamil month name to "Jan" … "Dec". Returns any other part unchanged. */
 const normalizeMonthName = part => {
-  const monthIndex = moment
-    .months()
-    .findIndex(
-      (name, index) =>
-        (part.length >= 3 &&
-          name.toLowerCase().startsWith(part.toLowerCase())) ||
-        part.startsWith(ta.months[index]),
-    );
+  const monthIndex = ENGLISH_MONTHS.findIndex(
+    (name, index) =>
+      (part.length >= 3 && name.toLowerCase().startsWith(part.toLowerCase())) ||
+      part.startsWith(ta.months[index]),
+  );
   return monthIndex === -1 ? part : moment.monthsShort(monthIndex);
 };
 

@@ -41,7 +41,7 @@ export const workbookSchema = shopScopeSchema.extend({
 });
 
 export const membershipExportSchema = workbookSchema.extend({
-  includeClosed: z.stringbool().default(false),
+  includeClosed: z.boolean().or(z.stringbool()).default(false),
 });
 
 export const paymentExportSchema = workbookSchema

@@ -1,3 +1,4 @@
+/* global TextDecoder -- Hermes lacks it, and the Expo runtime installs it. */
 import { fromByteArray } from 'base64-js';
 import { buildUploadRequest } from '../../services/uploadRequest';
 import { api } from '../../store/api';

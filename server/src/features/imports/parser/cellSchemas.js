@@ -43,6 +43,20 @@ const parseGrams = text => {
 
 const parseOrdinal = text => parseDecimal(text.replace(/(st|nd|rd|th)$/i, ''));
 
+/** Caches its results: a register repeats its dates, which are the slowest cells to parse. */
+const createDateParser = isDate1904 => {
+  const datesByText = new Map();
+  return text => {
+    if (!datesByText.has(text)) {
+      const date = SERIAL_DATE.test(text)
+        ? convertSerialToDate(Number(text), isDate1904)
+        : parseDateText(text);
+      datesByText.set(text, date ?? '');
+    }
+    return datesByText.get(text);
+  };
+};
+
 const rejectLostCharacters = schema =>
   schema.refine(text => !LOST_CHARACTERS.test(text), 'TEXT_CORRUPTED');
 
@@ -59,10 +73,7 @@ export const createCellSchemas = ({ today, isDate1904 }) => ({
   mobile: z.preprocess(removeNumberFormat, phoneSchema),
   scheme: z.string(),
   startDate: z.preprocess(
-    text =>
-      SERIAL_DATE.test(text)
-        ? convertSerialToDate(Number(text), isDate1904)
-        : (parseDateText(text) ?? ''),
+    createDateParser(isDate1904),
     dateSchema.refine(date => date <= today, 'DATE_IN_FUTURE'),
   ),
   instalmentsPaid: z.preprocess(

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import JSZip from 'jszip';
 import { assertWithinLimit, MAX_SHEET_ROWS } from './importLimits.js';
 
-const MAX_EXPANDED_BYTES = 48 * 1024 * 1024;
+const MAX_EXPANDED_BYTES = 32 * 1024 * 1024;
 const CELL_VALUE = /<\/(v|is)>/;
 // A formula cell with no stored value. t="str" marks a result that is empty text.
 const UNCALCULATED_FORMULA =
