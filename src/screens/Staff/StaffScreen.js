@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, PagedList, Screen } from '../../components/common';
+import { Button, EmptyState, PagedList, Screen } from '../../components/common';
 import { useStaffRole } from '../../features/session/sessionHooks';
 import { useGetStaffInfiniteQuery } from '../../features/staff/staffApi';
 import { StaffCard } from './components/StaffCard';
@@ -44,7 +44,11 @@ export const StaffScreen = ({ navigation }) => {
         renderItem={renderMember}
         header={
           hasOnlyOwner && (
-            <Notice icon="account-tie-outline" message={t('staff.noStaff')} />
+            <EmptyState
+              icon="account-group-outline"
+              title={t('staff.noStaff')}
+              message={t('staff.noStaffHelp')}
+            />
           )
         }
       />

@@ -8,7 +8,7 @@ import {
   useChartWidth,
 } from '../../../components/charts/chartConfig';
 import { AppText, Card, DetailRow } from '../../../components/common';
-import { colors, getFontStyle } from '../../../constants';
+import { colors, getFontStyle, spacing } from '../../../constants';
 
 const CHART_HEIGHT = 190;
 // Keeps the axis labels distinct when the rate barely moves.
@@ -60,6 +60,7 @@ export const RateChartCard = ({ dailyRates }) => {
           }}
           formatYLabel={rate => formatDecimal(rate)}
           labelStrategy="skip"
+          labelMinGap={spacing.xl}
           area
           areaFill={AREA_FILL}
           showDots={false}
