@@ -100,6 +100,19 @@ test.each([
   ]);
 });
 
+test('a collector with no entries left leads back to the whole queue', async () => {
+  const queue = paymentResponses[QUEUE_ROUTE];
+  await openQueue('manager', {
+    [QUEUE_ROUTE]: ({ params }) =>
+      params.recordedBy ? { ...queue, items: [] } : queue,
+  });
+  await pressRadio('Selvam 1');
+
+  await pressButton('Show all');
+
+  expect(await screen.findByText('Meena')).toBeOnTheScreen();
+});
+
 test('a flagged entry can be selected on its own', async () => {
   const fakeApi = await openQueueWithSecondPayment({ flags: ['backdated'] });
 

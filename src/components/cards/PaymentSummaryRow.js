@@ -7,8 +7,18 @@ import {
   describePaymentTime,
   describeRecorder,
 } from '../../features/payments/describePayment';
-import { AppText, Column, Row, Touchable } from '../common';
+import { AppText, Row, Touchable } from '../common';
 import { PaymentStatusBadge } from './PaymentStatusBadge';
+
+/** The amount moves below a name that is too long to share the line. */
+export const HolderAndAmount = ({ payment }) => (
+  <Row gap="sm" wrap style={styles.heading}>
+    <AppText weight="bold">{payment.holderName}</AppText>
+    <AppText weight="bold" align="right" style={styles.amount}>
+      {formatRupees(payment.amount)}
+    </AppText>
+  </Row>
+);
 
 /** A row of a ListCard that opens a payment for staff. */
 export const PaymentSummaryRow = ({ payment }) => {
@@ -27,12 +37,7 @@ export const PaymentSummaryRow = ({ payment }) => {
       }
       style={styles.row}
     >
-      <Row>
-        <Column fill>
-          <AppText weight="bold">{payment.holderName}</AppText>
-        </Column>
-        <AppText weight="bold">{formatRupees(payment.amount)}</AppText>
-      </Row>
+      <HolderAndAmount payment={payment} />
       <Row gap="sm" spread wrap style={styles.details}>
         <AppText variant="caption" color={colors.textSecondary}>
           {details.join(' · ')}
@@ -45,5 +50,7 @@ export const PaymentSummaryRow = ({ payment }) => {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingVertical: spacing.md },
+  heading: { rowGap: 0 },
+  amount: { flexGrow: 1 },
   details: { rowGap: spacing.xs },
 });

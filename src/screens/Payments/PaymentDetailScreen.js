@@ -106,19 +106,6 @@ export const PaymentDetailScreen = ({ navigation, route }) => {
             <PaymentStatusBadge payment={payment} />
           </Row>
         </HeroCard>
-        {reason && (
-          <Notice
-            tone="error"
-            message={t('payments.detail.reason', { reason })}
-          />
-        )}
-        {listPaymentWarnings(payment).map(name => (
-          <Notice
-            key={name}
-            tone="warning"
-            message={t(`payments.warnings.${name}.help`)}
-          />
-        ))}
         <ListCard>
           <ListRow
             leading={<Avatar name={holderName} />}
@@ -132,6 +119,19 @@ export const PaymentDetailScreen = ({ navigation, route }) => {
             }
           />
         </ListCard>
+        {reason && (
+          <Notice
+            tone="error"
+            message={t('payments.detail.reason', { reason })}
+          />
+        )}
+        {listPaymentWarnings(payment).map(name => (
+          <Notice
+            key={name}
+            tone="warning"
+            message={t(`payments.warnings.${name}.help`)}
+          />
+        ))}
         <Card>
           {listDetails(t, payment, i18n.language).map(detail => (
             <DetailRow key={detail.label} {...detail} />

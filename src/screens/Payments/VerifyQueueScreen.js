@@ -98,6 +98,24 @@ export const VerifyQueueScreen = () => {
       />
     );
 
+  const describeEmptyQueue = () =>
+    collector && summary?.paymentCount > 0
+      ? {
+          title: t('payments.queue.emptyFilter'),
+          message: t('payments.queue.emptyFilterHelp', {
+            paymentCount: summary.paymentCount,
+          }),
+          action: {
+            label: t('payments.queue.showAll'),
+            onPress: () => selectCollector(null),
+          },
+        }
+      : {
+          title: t('payments.queue.empty'),
+          message: t('payments.queue.emptyHelp'),
+          action: recordPaymentAction,
+        };
+
   const verifyButton = (
     <Button
       requiresNetwork
@@ -130,9 +148,7 @@ export const VerifyQueueScreen = () => {
         emptyState={{
           icon: 'check-decagram-outline',
           tone: 'success',
-          title: t('payments.queue.empty'),
-          message: t('payments.queue.emptyHelp'),
-          action: recordPaymentAction,
+          ...describeEmptyQueue(),
         }}
       />
     </Screen>

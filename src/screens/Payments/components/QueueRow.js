@@ -2,6 +2,7 @@ import { formatRupees } from '@ponthuli/domain/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { HolderAndAmount } from '../../../components/cards/PaymentSummaryRow';
 import {
   AppText,
   Badge,
@@ -39,9 +40,8 @@ const QueueEntry = ({ payment, isRecorderShown }) => {
     >
       <Row gap="xs">
         <Column fill>
-          <AppText weight="bold">{payment.holderName}</AppText>
+          <HolderAndAmount payment={payment} />
         </Column>
-        <AppText weight="bold">{formatRupees(payment.amount)}</AppText>
         <Icon name="chevron-right" size={20} color={colors.textSecondary} />
       </Row>
       <AppText variant="caption" color={colors.textSecondary}>
