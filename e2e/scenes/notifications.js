@@ -65,24 +65,20 @@ export default [
     prepareData: createOwnerOfNewShop,
     openScreen: ({ navigateTo }) => navigateTo('Broadcast'),
   },
-  { name: 'deletion-form', role: 'customer', openScreen: openDeleteData },
+  { name: 'deletion-customer', role: 'customer', openScreen: openDeleteData },
   {
-    name: 'deletion-invalid',
-    role: 'customer',
-    openScreen: async ({ navigateTo, waitForText, pressButton, t }) => {
-      await navigateTo('DeleteData');
-      await waitForText(t('deletion.keptTitle'));
-      await pressButton(t('deletion.title'));
-    },
+    name: 'deletion-owner',
+    prepareData: createOwnerOfNewShop,
+    openScreen: openDeleteData,
   },
   { name: 'deletion-blocked', role: 'owner', openScreen: openDeleteData },
   {
-    name: 'deletion-confirm',
-    prepareData: createOwnerOfNewShop,
-    openScreen: async ({ navigateTo, fillField, pressButton, t }) => {
+    name: 'deletion-confirm-invalid',
+    role: 'customer',
+    openScreen: async ({ navigateTo, pressButton, t }) => {
       await navigateTo('DeleteData');
-      await fillField(t('deletion.confirmationLabel'), 'DELETE');
       await pressButton(t('deletion.title'));
+      await pressButton(t('common.delete'));
     },
   },
   {

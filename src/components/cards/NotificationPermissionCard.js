@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { colors } from '../../constants';
-import { useGetNotificationPermissionQuery } from '../../features/notifications/notificationPermissionApi';
-import { useRequestNotificationPermission } from '../../features/notifications/useRequestNotificationPermission';
+import {
+  useGetNotificationPermissionQuery,
+  useRequestNotificationPermissionMutation,
+} from '../../features/notifications/notificationPermissionApi';
 import { useAction } from '../../hooks/useAction';
 import { AppText, Button, Card, IconCircle, Row } from '../common';
 
@@ -11,7 +13,7 @@ import { AppText, Button, Card, IconCircle, Row } from '../common';
 export const NotificationPermissionCard = () => {
   const { t } = useTranslation();
   const { data: isGranted = true } = useGetNotificationPermissionQuery();
-  const requestPermission = useRequestNotificationPermission();
+  const [requestPermission] = useRequestNotificationPermissionMutation();
   // After a denial the system may not prompt again, so only its settings can grant it.
   const [isDenied, setIsDenied] = useState(false);
 
@@ -19,7 +21,7 @@ export const NotificationPermissionCard = () => {
     if (isDenied) {
       await Linking.openSettings();
     } else {
-      setIsDenied(!(await requestPermission()));
+      setIsDenied(!(await requestPermission().unwrap()));
     }
   });
 

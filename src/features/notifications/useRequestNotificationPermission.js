@@ -1,10 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useRequestNotificationPermissionMutation } from './notificationPermissionApi';
 
-/** Returns a function that resolves to true if the permission is granted. It never rejects. */
+const STORAGE_KEY = 'hasRequestedNotificationPermission';
+
+/** Returns a function that asks for the permission, but only on its first call on this phone. */
 export const useRequestNotificationPermission = () => {
   const [requestPermission] = useRequestNotificationPermissionMutation();
   return async () => {
-    const { data: isGranted = false } = await requestPermission();
-    return isGranted;
+    if (!(await AsyncStorage.getItem(STORAGE_KEY))) {
+      await AsyncStorage.setItem(STORAGE_KEY, 'true');
+      await requestPermission();
+    }
   };
 };

@@ -1,22 +1,49 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryScreen } from '../../components/common';
+import { Button, QueryScreen } from '../../components/common';
 import { useGetDeletionPreviewQuery } from '../../features/deletion/deletionApi';
 import { BlockingShops } from './components/BlockingShops';
-import { DeletionForm } from './components/DeletionForm';
+import { DeletionDialog } from './components/DeletionDialog';
+import { DeletionSummary } from './components/DeletionSummary';
+
+const listBlockingShops = ({ ownedShops }) =>
+  ownedShops.filter(shop => shop.openMembershipCount > 0);
+
+const isDeletionAllowed = preview => listBlockingShops(preview).length === 0;
 
 export const DeleteDataScreen = () => {
   const { t } = useTranslation();
   const query = useGetDeletionPreviewQuery();
-  const blockingShops = query.data?.ownedShops.filter(
-    shop => shop.openMembershipCount > 0,
-  );
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
-  if (blockingShops?.length === 0) {
-    return <DeletionForm previewQuery={query} />;
-  }
+  const renderFooter = preview =>
+    isDeletionAllowed(preview) && (
+      <Button
+        variant="danger"
+        label={t('deletion.title')}
+        requiresNetwork
+        onPress={() => setIsDialogOpen(true)}
+      />
+    );
+
   return (
-    <QueryScreen title={t('deletion.title')} query={query}>
-      {() => <BlockingShops shops={blockingShops} />}
-    </QueryScreen>
+    <>
+      <QueryScreen
+        title={t('deletion.title')}
+        query={query}
+        renderFooter={renderFooter}
+      >
+        {preview =>
+          isDeletionAllowed(preview) ? (
+            <DeletionSummary {...preview} />
+          ) : (
+            <BlockingShops shops={listBlockingShops(preview)} />
+          )
+        }
+      </QueryScreen>
+      {isDialogOpen && (
+        <DeletionDialog onClose={() => setIsDialogOpen(false)} />
+      )}
+    </>
   );
 };

@@ -44,12 +44,15 @@ export const BroadcastForm = ({ audiencesQuery, onSent }) => {
         message: t('broadcasts.confirmMessage'),
         confirmLabel: t('broadcasts.confirm'),
       });
-      if (isConfirmed) {
-        const request = sendBroadcast({ ...values, idempotencyKey });
-        const { recipientCount } = await request.unwrap();
-        showSuccess(t('broadcasts.sent', { count: recipientCount }));
-        onSent();
+      if (!isConfirmed) {
+        // Marks the submission as unsuccessful, which keeps the discard guard active.
+        form.setError('root', { type: 'cancelled' });
+        return;
       }
+      const request = sendBroadcast({ ...values, idempotencyKey });
+      const { recipientCount } = await request.unwrap();
+      showSuccess(t('broadcasts.sent', { count: recipientCount }));
+      onSent();
     },
   });
   const { schemeId, title, body } = form.watch();

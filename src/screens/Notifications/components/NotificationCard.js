@@ -3,7 +3,13 @@ import { formatDate, formatTime } from '@ponthuli/domain/format.js';
 import { renderNotification } from '@ponthuli/domain/notifications.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Card, Column, IconCircle } from '../../../components/common';
+import {
+  AppText,
+  Card,
+  Column,
+  IconCircle,
+  Row,
+} from '../../../components/common';
 import { colors, spacing } from '../../../constants';
 import { getNotificationType } from '../../../features/notifications/notificationTypes';
 import { useLocale } from '../../../hooks/useLocale';
@@ -23,8 +29,8 @@ export const NotificationCard = ({ notification, onPress }) => {
   const { icon, tone } = getNotificationType(notification);
   // Rendered here, not taken from the response, so that a language change needs no request.
   const { title, body } = renderNotification(notification, locale);
-  const caption = `${shopName} · ${formatCreatedAt(createdAt, locale)}`;
-  const text = `${title}, ${body}, ${caption}`;
+  const time = formatCreatedAt(createdAt, locale);
+  const text = [title, body, shopName, time].join(', ');
 
   return (
     <Card
@@ -38,9 +44,14 @@ export const NotificationCard = ({ notification, onPress }) => {
         <AppText color={read ? colors.textSecondary : colors.text}>
           {body}
         </AppText>
-        <AppText variant="caption" color={colors.textSecondary}>
-          {caption}
-        </AppText>
+        <Row spread wrap style={styles.footer}>
+          <AppText variant="caption" weight="semiBold" color={colors.tealLight}>
+            {shopName}
+          </AppText>
+          <AppText variant="caption" color={colors.textSecondary}>
+            {time}
+          </AppText>
+        </Row>
       </Column>
     </Card>
   );
@@ -54,4 +65,5 @@ const styles = StyleSheet.create({
     borderLeftColor: colors.white,
   },
   unreadCard: { borderLeftColor: colors.teal },
+  footer: { rowGap: 0 },
 });
