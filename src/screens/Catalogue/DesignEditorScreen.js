@@ -59,7 +59,7 @@ export const DesignEditorScreen = ({ navigation, route }) => {
   });
 
   const handleDeleted = () => {
-    form.reset();
+    form.reset(undefined, { keepDirtyValues: false });
     setIsDeleted(true);
   };
 
