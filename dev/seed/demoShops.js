@@ -94,6 +94,7 @@ export const DEMO_SHOPS = [
         startMonthsAgo: 5,
         paidCount: 5,
         todayPayment: 'verified',
+        todayMode: 'upiManual',
       },
       {
         phone: '9000000016',
@@ -103,6 +104,16 @@ export const DEMO_SHOPS = [
         startMonthsAgo: 7,
         paidCount: 7,
         todayPayment: 'verified',
+      },
+      {
+        phone: '9000000025',
+        name: 'Vimala J',
+        scheme: 'flexible',
+        amount: 3000,
+        startMonthsAgo: 2,
+        paidCount: 2,
+        todayPayment: 'verified',
+        todayMode: 'cardManual',
       },
       {
         phone: '9000000017',

@@ -45,7 +45,7 @@ const listPlannedPayments = (membership, passbook, today) => {
     payments.push({
       ...payment,
       date: today,
-      mode: 'cash',
+      mode: passbook.todayMode ?? 'cash',
       status: passbook.todayPayment,
     });
   }

@@ -8,7 +8,7 @@ export const usePullToRefresh = query => {
 
   const refetchQuery = async () => {
     setIsRefreshing(true);
-    await query.refetch();
+    await query.refetch({ refetchCachedPages: false });
     setIsRefreshing(false);
   };
 

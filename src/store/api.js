@@ -71,7 +71,6 @@ export const definePagedQuery = (build, { url, ...definition }) =>
     infiniteQueryOptions: {
       initialPageParam: null,
       getNextPageParam: lastPage => lastPage.nextCursor,
-      refetchCachedPages: false,
     },
     query: ({ queryArg, pageParam }) => ({
       url,

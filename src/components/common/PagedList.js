@@ -1,8 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { colors, spacing } from '../../constants';
+import { keepFirstPage } from '../../features/offline/offlineCache';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { api } from '../../store/api';
 import { EmptyState } from './EmptyState';
 import { getVisibleData, QueryFallback } from './QueryFallback';
 
@@ -12,6 +15,28 @@ const SCROLL_ANCHORING = { disabled: true };
 const getItemKey = item => item.id;
 
 const ItemSeparator = () => <View style={styles.separator} />;
+
+// An open list refetches every loaded page, which keeps its scroll position. Dropping the
+// later pages afterwards makes it reopen with one request.
+const useDropPagesOnUnmount = ({ endpointName, originalArgs }) => {
+  const dispatch = useDispatch();
+  // A refetch can replace originalArgs with an equal object, so the effect depends on its JSON.
+  const argumentsJson = JSON.stringify({ originalArgs });
+  useEffect(
+    () => () => {
+      if (endpointName) {
+        dispatch(
+          api.util.updateQueryData(
+            endpointName,
+            JSON.parse(argumentsJson).originalArgs,
+            keepFirstPage,
+          ),
+        );
+      }
+    },
+    [dispatch, endpointName, argumentsJson],
+  );
+};
 
 /**
  * A virtualized list for a query made with definePagedQuery. emptyState holds the props of

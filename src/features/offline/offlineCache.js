@@ -56,7 +56,7 @@ const pruneEntries = async userId => {
   }
 };
 
-const keepFirstPage = data =>
+export const keepFirstPage = data =>
   data.pages
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
     : data;
