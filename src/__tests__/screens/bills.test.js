@@ -4,6 +4,7 @@ import {
   MEMBERSHIP_DETAIL,
   PAYMENT,
 } from '../../../dev/fakes/responses/entities';
+import { setDeviceConnected } from '../support/device';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
@@ -64,6 +65,18 @@ test('the general share action shares the stored PDF', async () => {
     fileName: 'K7M2QX-2026-0412.pdf',
     mimeType: 'application/pdf',
   });
+});
+
+test('a bill can be shared offline', async () => {
+  const { adapters } = await openRoute('Bill');
+  await screen.findByText('1 of 11');
+  await setDeviceConnected(false);
+
+  await pressButton('Share as PDF');
+
+  expect((await waitForSharedFile(adapters)).fileName).toBe(
+    'K7M2QX-2026-0412.pdf',
+  );
 });
 
 test('a PDF that fails to render shows an error', async () => {

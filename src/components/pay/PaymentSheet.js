@@ -43,17 +43,40 @@ export const PaymentSheet = ({
       ),
   });
   const { submitError } = form;
-  const { isSubmitting, submitCount } = form.formState;
+  const { isSubmitting } = form.formState;
 
   const isUpi = method === 'upi';
   const rate22k =
     shop.goldRate?.date === getToday() ? shop.goldRate.rate22k : null;
   const isRateMissing = membership.type === 'goldWeight' && rate22k === null;
-  // After a timeout the pending payment may be this form's own, and a retry returns it.
-  const isUpiBlocked = submitCount === 0 && payments.some(isPendingCustomerUpi);
+  // A typed reference stays: after a timeout the pending payment may be this form's own.
+  const isUpiBlocked =
+    form.getValues('reference') === '' && payments.some(isPendingCustomerUpi);
+
+  const footer = (
+    <>
+      {submitError && (
+        <Notice
+          tone="error"
+          message={
+            submitError.code === 'OFFLINE'
+              ? t('errors.OFFLINE_payment')
+              : translateError(submitError)
+          }
+        />
+      )}
+      <Button
+        requiresNetwork
+        label={t(`pay.submit.${method}`)}
+        disabled={isUpi ? isUpiBlocked : isRateMissing}
+        isLoading={isSubmitting}
+        onPress={form.submitForm}
+      />
+    </>
+  );
 
   return (
-    <Sheet title={t('pay.sheetTitle')} onClose={onClose}>
+    <Sheet title={t('pay.sheetTitle')} footer={footer} onClose={onClose}>
       {shop.paymentMethods.length > 1 && (
         <SegmentedControl
           options={shop.paymentMethods.map(value => ({
@@ -84,23 +107,6 @@ export const PaymentSheet = ({
           <UpiSteps shop={shop} amount={acceptedAmount} />
         )}
       </FormProvider>
-      {submitError && (
-        <Notice
-          tone="error"
-          message={
-            submitError.code === 'OFFLINE'
-              ? t('errors.OFFLINE_payment')
-              : translateError(submitError)
-          }
-        />
-      )}
-      <Button
-        requiresNetwork
-        label={t(`pay.submit.${method}`)}
-        disabled={isUpi ? isUpiBlocked : isRateMissing}
-        isLoading={isSubmitting}
-        onPress={form.submitForm}
-      />
     </Sheet>
   );
 };
