@@ -106,12 +106,12 @@ describe('the membership export', () => {
 
   test('has every row of several batches', async () => {
     const lines = Array.from(
-      { length: 400 },
+      { length: 1000 },
       (_, index) => `${index + 1},Uma,9000000201,Monthly 11,2026-09-04,1,,,`,
     );
     await fetchBody(uploadRegister(shop, buildCsv(lines)));
 
-    expect(await downloadRecords('/exports/memberships')).toHaveLength(400);
+    expect(await downloadRecords('/exports/memberships')).toHaveLength(1000);
   });
 
   test('omits closed memberships by default', async () => {

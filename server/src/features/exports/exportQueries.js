@@ -1,6 +1,6 @@
 import { queryRow, queryRows } from '../../db/query.js';
 
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 500;
 
 /** Yields the rows of a query in batches, all from one snapshot. Needs a transaction. */
 async function* queryBatches(client, text, values) {

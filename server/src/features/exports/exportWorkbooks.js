@@ -11,7 +11,7 @@ import {
 } from './exportQueries.js';
 import { sendWorkbook } from './sendWorkbook.js';
 
-const MAX_EXPORTED_PAYMENTS = 200000;
+const MAX_EXPORTED_PAYMENTS = 100000;
 const PAYMENT_COLUMNS = [
   'paymentDate',
   'billNumber',

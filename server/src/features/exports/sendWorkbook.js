@@ -1,73 +1,50 @@
-import { getColumnLabel, getSheetTitle } from '@ponthuli/domain/sheets.js';
+import { once } from 'node:events';
+import { PassThrough, pipeline } from 'node:stream';
+import { Worker } from 'node:worker_threads';
 
-const DATE_FORMAT = 'dd-mmm-yyyy';
-const RUPEE_FORMAT = '#,##0.00';
-const TEXT_FORMAT = '@';
-const NUMBER_FORMATS = {
-  startDate: DATE_FORMAT,
-  nextDueDate: DATE_FORMAT,
-  maturityDate: DATE_FORMAT,
-  paymentDate: DATE_FORMAT,
-  paidTotal: RUPEE_FORMAT,
-  amount: RUPEE_FORMAT,
-  collectedAmount: RUPEE_FORMAT,
-  rateAtPayment: RUPEE_FORMAT,
-  grams: '0.000',
-  instalmentsPaid: '0',
-  dueDay: '0',
+const WORKER_URL = new URL('./workbookWorker.js', import.meta.url);
+const RESOURCE_LIMITS = {
+  maxOldGenerationSizeMb: 256,
+  maxYoungGenerationSizeMb: 24,
 };
-const COLUMN_WIDTH = 22;
-
-/** exceljs writes a string as a text cell, never as a formula. */
-const toCellValue = (value, column) =>
-  value && NUMBER_FORMATS[column] === DATE_FORMAT ? new Date(value) : value;
+// exceljs ignores backpressure. Without this buffer, a slow download would accumulate as XML,
+// which is many times larger than the compressed file.
+const OUTPUT_BUFFER_BYTES = 32 * 1024 * 1024;
 
 /**
- * Streams a one-sheet .xlsx file to response. batches is an iterable, sync or async, of row
- * arrays, and formatRow converts a row to an object with a value for each of columns.
+ * Streams a one-sheet .xlsx file to response from a worker thread. batches is an iterable, sync
+ * or async, of row arrays, and formatRow converts a row to an object with a value for each of
+ * columns. Resolves after the last batch, so the caller's transaction never waits for the download.
  */
 export const sendWorkbook = async (
   response,
   { sheet, locale, columns, batches = [], formatRow },
 ) => {
-  // exceljs loads on first use, which keeps it out of the server's start-up time and memory.
-  const { default: ExcelJS } = await import('exceljs');
+  const worker = new Worker(WORKER_URL, {
+    workerData: { sheet, locale, columns },
+    stdout: true,
+    resourceLimits: RESOURCE_LIMITS,
+  });
+  const download = new AbortController();
+  const buffer = new PassThrough({ highWaterMark: OUTPUT_BUFFER_BYTES });
+  // A failure resets the connection, so that a partial file never looks complete.
+  worker.on('error', error => response.destroy(error));
   response.attachment(`${sheet}.xlsx`);
-  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
-    stream: response,
-    useStyles: true,
-    useSharedStrings: true,
+  pipeline(worker.stdout, buffer, response, () => {
+    download.abort();
+    worker.terminate();
   });
-  const worksheet = workbook.addWorksheet(getSheetTitle(sheet, locale), {
-    views: [{ state: 'frozen', ySplit: 1 }],
-  });
-  const styles = columns.map(column => ({
-    numFmt: NUMBER_FORMATS[column] ?? TEXT_FORMAT,
-  }));
-  worksheet.columns = columns.map((column, index) => ({
-    header: getColumnLabel(column, locale),
-    width: COLUMN_WIDTH,
-    style: styles[index],
-  }));
-  worksheet.getRow(1).font = { name: 'Calibri', size: 11, bold: true };
 
-  const writeRow = values => {
-    const row = worksheet.addRow(
-      columns.map(column => toCellValue(values[column], column)),
-    );
-    // exceljs caches styles by identity, so the cells of a column share one object.
-    row.eachCell({ includeEmpty: true }, (cell, columnNumber) => {
-      cell.style = styles[columnNumber - 1];
-    });
-    row.commit();
-  };
-
-  for await (const rows of batches) {
-    if (response.destroyed) {
-      return;
+  try {
+    for await (const rows of batches) {
+      worker.postMessage(rows.map(formatRow));
+      await once(worker, 'message', { signal: download.signal });
     }
-    rows.map(formatRow).forEach(writeRow);
+    worker.postMessage(null);
+  } catch (error) {
+    response.destroy();
+    if (error.name !== 'AbortError') {
+      throw error;
+    }
   }
-  // Not awaited: the caller's transaction must not wait for a slow download.
-  workbook.commit().catch(error => response.destroy(error));
 };
