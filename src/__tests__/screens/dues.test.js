@@ -48,9 +48,15 @@ test("the list requests its route's dueStatus", async () => {
 test('a row opens Record payment', async () => {
   await openList([OVERDUE_MEMBERSHIP]);
 
-  await pressButton('Record payment');
+  await pressButton('Collect');
 
   expect(getCurrentRoute()).toMatchObject(RECORD_PAYMENT_ROUTE);
+});
+
+test('a row shows the total of its overdue instalments', async () => {
+  await openList([OVERDUE_MEMBERSHIP]);
+
+  expect(await screen.findByText('₹2,000')).toBeOnTheScreen();
 });
 
 test('a row calls the customer', async () => {

@@ -1,7 +1,36 @@
+import { formatRupees, multiplyAmount } from '@ponthuli/domain/money.js';
+import { countOverdueInstalments } from '@ponthuli/domain/schedule.js';
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { DueBadge } from '../../../components/cards/DueBadge';
 import { MembershipProgress } from '../../../components/cards/MembershipProgress';
-import { Card, Column, Row, Touchable } from '../../../components/common';
+import {
+  AppText,
+  Card,
+  Column,
+  Row,
+  Touchable,
+} from '../../../components/common';
+import { getToday } from '../../../utils/today';
+
+/** Returns the balance of a completed membership, the total of overdue instalments, or null. */
+const describeAmount = (t, membership) => {
+  const { status, type, gramsAccrued, paidTotal, instalment, minInstalment } =
+    membership;
+  if (status === 'completed') {
+    return type === 'goldWeight'
+      ? t('common.grams', { grams: gramsAccrued })
+      : formatRupees(paidTotal);
+  }
+  const amount = multiplyAmount(
+    instalment ?? minInstalment,
+    countOverdueInstalments(membership, getToday()),
+  );
+  if (amount === 0) {
+    return null;
+  }
+  return t(instalment ? 'common.rupees' : 'common.fromRupees', { amount });
+};
 
 /** A press opens the membership, unless onPress is given. children go below its summary. */
 export const MembershipCard = ({
@@ -10,7 +39,9 @@ export const MembershipCard = ({
   onPress,
   children,
 }) => {
+  const { t } = useTranslation();
   const navigation = useNavigation();
+  const amountText = describeAmount(t, membership);
   const openMembership = () =>
     navigation.navigate('Membership', { membershipId: membership.id });
 
@@ -22,8 +53,9 @@ export const MembershipCard = ({
             membership={membership}
             isHolderFirst={isHolderFirst}
           />
-          <Row>
+          <Row spread wrap>
             <DueBadge membership={membership} />
+            {amountText && <AppText weight="bold">{amountText}</AppText>}
           </Row>
         </Column>
       </Touchable>

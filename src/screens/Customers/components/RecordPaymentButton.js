@@ -16,7 +16,8 @@ export const RecordPaymentButton = ({ membership }) => {
       fill
       variant="outline"
       requiresNetwork
-      label={t('dues.recordPayment')}
+      icon="cash-plus"
+      label={t('dues.collect')}
       onPress={() =>
         navigation.navigate('RecordPayment', { membershipId: membership.id })
       }

@@ -21,9 +21,7 @@ export const SchemeSummary = ({ scheme, shopName }) => {
   return (
     <>
       <HeroCard>
-        <AppText
-          color={colors.textOnTeal}
-        >{`${shopName} · ${t(`terms.schemeType.${type}`)}`}</AppText>
+        <AppText color={colors.textOnTeal}>{shopName}</AppText>
         <AppText variant="hero" color={colors.gold}>
           {formatRupees(instalment ?? minInstalment)}
         </AppText>
