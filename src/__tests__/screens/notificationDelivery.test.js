@@ -3,6 +3,8 @@ import { createFakeApi, failWithCode } from '../../../dev/fakes/fakeApi';
 import {
   createFakeId,
   createStaffUser,
+  MEMBERSHIP,
+  SCHEME,
   SHOP,
   USER,
 } from '../../../dev/fakes/responses/entities';
@@ -19,7 +21,12 @@ import {
   waitForRequest,
 } from '../support/interactions';
 import { createMockAdapters } from '../support/mockAdapters';
-import { getCurrentRoute, renderApp, storeSession } from '../support/renderApp';
+import {
+  getCurrentRoute,
+  navigateTo,
+  renderApp,
+  storeSession,
+} from '../support/renderApp';
 
 const NEW_NOTIFICATION = {
   ...NOTIFICATION,
@@ -47,6 +54,13 @@ const runBackgroundPoll = async response => {
 
 const openApp = options =>
   renderApp({ adapters, responses: notificationResponses, ...options });
+
+const joinScheme = async () => {
+  await navigateTo('SchemeDetail', { shopId: SHOP.id, schemeId: SCHEME.id });
+  await pressButton('Join');
+  await pressDialogButton('Send request');
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Membership'));
+};
 
 const listShownTitles = () =>
   notificationService.showNotification.mock.calls.map(([{ title }]) => title);
@@ -130,6 +144,15 @@ describe('the open app', () => {
     await waitForBackgroundPolling(true);
 
     expect(notificationService.requestPermission).not.toHaveBeenCalled();
+  });
+
+  test('does not ask for the permission again after a second join', async () => {
+    await openApp({ responses: { 'POST /memberships': MEMBERSHIP } });
+    await joinScheme();
+
+    await joinScheme();
+
+    expect(notificationService.requestPermission).toHaveBeenCalledTimes(1);
   });
 
   test('registers the push token', async () => {
