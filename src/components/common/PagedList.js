@@ -49,6 +49,7 @@ export const PagedList = ({ query, header, emptyState, ...listProps }) => {
     [data],
   );
   const refreshControl = usePullToRefresh(query);
+  useDropPagesOnUnmount(query);
 
   const loadNextPage = () => {
     if (query.hasNextPage && !query.isFetching) {
