@@ -34,7 +34,11 @@ const createSettledPassbook = async demo => {
 const createOpener =
   route =>
   ({ navigateTo, membership }) =>
-    navigateTo(route, { membershipId: membership.id });
+    navigateTo(route, {
+      membershipId: membership.id,
+      customerId: membership.customerId,
+      passbookNumber: membership.passbookNumber,
+    });
 
 const createStaffScene = (name, route) => ({
   name,

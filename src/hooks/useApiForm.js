@@ -2,11 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { useConfirm } from '../context/ConfirmContext';
 
 /**
  * Creates a form that validates with a schema from domain/ and then awaits onSubmit(values).
  * If that rejects with an API error, field errors go to their fields and any other error to
  * submitError. errorFields maps an error code to the field that shows it.
+ *
+ * getConfirmation(values) may return, or resolve to, the props of a Dialog that the user must
+ * confirm before onSubmit. Do not use it inside a Sheet or a Dialog: iOS shows one Modal at a time.
  *
  * An edit form passes `values` instead of defaultValues. It opens from the cache, and its
  * untouched fields then follow the refreshed data.
@@ -15,6 +19,7 @@ export const useApiForm = ({
   schema,
   defaultValues,
   values: serverValues,
+  getConfirmation,
   onSubmit,
   errorFields = {},
 }) => {
@@ -24,6 +29,7 @@ export const useApiForm = ({
     values: serverValues,
     resetOptions: { keepDirtyValues: true },
   });
+  const confirmAction = useConfirm();
   const [submitError, setSubmitError] = useState(null);
   // A ref, because a second press can arrive before the next render.
   const isSubmittingRef = useRef(false);
@@ -45,7 +51,18 @@ export const useApiForm = ({
     }
   };
 
-  /** options reaches onSubmit as its second argument, for a form with two buttons. */
+  const submitValues = async (values, options) => {
+    Keyboard.dismiss();
+    const dialogProps = await getConfirmation?.(values, options);
+    if (dialogProps && !(await confirmAction(dialogProps))) {
+      // An error keeps isSubmitSuccessful false, so the discard guard stays active.
+      form.setError('root', { type: 'cancelled' });
+      return;
+    }
+    await onSubmit(values, options);
+  };
+
+  /** options is the second argument of getConfirmation and onSubmit, for a form with two buttons. */
   const submitForm = async options => {
     if (isSubmittingRef.current) {
       return;
@@ -53,10 +70,7 @@ export const useApiForm = ({
     isSubmittingRef.current = true;
     setSubmitError(null);
     try {
-      await form.handleSubmit(values => {
-        Keyboard.dismiss();
-        return onSubmit(values, options);
-      })();
+      await form.handleSubmit(values => submitValues(values, options))();
     } catch (error) {
       showError(error);
     } finally {

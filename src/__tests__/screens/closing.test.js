@@ -68,6 +68,17 @@ test('closing sends the previewed total', async () => {
   });
 });
 
+test('leaving after a cancelled confirmation asks about the typed input', async () => {
+  await renderRoute('CloseMembership', MATURED);
+  await fillField('Sale invoice no.', 'S-77');
+  await pressButton('Close passbook');
+  await pressDialogButton('Cancel');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});
+
 test('the customer sees the settlement of a closed passbook', async () => {
   const settlement = {
     settlementType: 'redemption',

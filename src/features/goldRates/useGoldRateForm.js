@@ -5,7 +5,6 @@ import {
 import { goldRateSchema } from '@ponthuli/domain/schemas/goldRates.js';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../context/ConfirmContext';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useSetGoldRateMutation } from './goldRatesApi';
 
@@ -23,17 +22,21 @@ const useRate24kPrefill = ({ watch, setValue }) =>
 /** currentRate is the rate of date, else the previous one, else undefined. */
 export const useGoldRateForm = ({ shopId, date, currentRate, onSaved }) => {
   const { t } = useTranslation();
-  const confirmAction = useConfirm();
   const [setGoldRate] = useSetGoldRateMutation();
 
-  const confirmLargeChange = change =>
-    confirmAction({
-      icon: 'alert-outline',
-      title: t('goldRates.largeChange.title'),
-      message: t('goldRates.largeChange.message', change),
-      confirmLabel: t('goldRates.largeChange.confirm'),
-      cancelLabel: t('common.edit'),
-    });
+  const getConfirmation = goldRate => {
+    const largeChange =
+      currentRate && findLargeRateChange(currentRate, goldRate);
+    return (
+      largeChange && {
+        icon: 'alert-outline',
+        title: t('goldRates.largeChange.title'),
+        message: t('goldRates.largeChange.message', largeChange),
+        confirmLabel: t('goldRates.largeChange.confirm'),
+        cancelLabel: t('common.edit'),
+      }
+    );
+  };
 
   const form = useApiForm({
     schema: goldRateSchema,
@@ -43,13 +46,8 @@ export const useGoldRateForm = ({ shopId, date, currentRate, onSaved }) => {
       rate22k: currentRate?.rate22k ?? null,
       rate24k: currentRate?.rate24k ?? null,
     },
+    getConfirmation,
     onSubmit: async goldRate => {
-      const largeChange =
-        currentRate && findLargeRateChange(currentRate, goldRate);
-      if (largeChange && !(await confirmLargeChange(largeChange))) {
-        form.setError(largeChange.field, { message: 'INVALID_VALUE' });
-        return;
-      }
       await setGoldRate(goldRate).unwrap();
       onSaved();
     },

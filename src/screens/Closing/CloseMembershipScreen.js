@@ -8,13 +8,13 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PassbookCard } from '../../components/cards/PassbookCard';
 import { Button, Notice, SegmentedControl } from '../../components/common';
+import { QueryLoader } from '../../components/common/QueryLoader';
 import { AmountField, FormScreen, TextField } from '../../components/forms';
-import { useConfirm } from '../../context/ConfirmContext';
 import { useCloseMembershipMutation } from '../../features/closing/closingApi';
+import { useGetMembershipQuery } from '../../features/savings/savingsApi';
 import { useApiForm } from '../../hooks/useApiForm';
 import { showSuccess } from '../../utils/messages';
 import { getToday } from '../../utils/today';
-import { MembershipLoader } from './components/MembershipLoader';
 import { SettlementCard } from './components/SettlementCard';
 
 const formSchema = closeMembershipSchema.pick({
@@ -26,7 +26,6 @@ const formSchema = closeMembershipSchema.pick({
 const CloseMembershipForm = ({ membership }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirmAction = useConfirm();
   const [closeMembership] = useCloseMembershipMutation();
   const [settlementType, setSettlementType] = useState('redemption');
   const {
@@ -48,23 +47,21 @@ const CloseMembershipForm = ({ membership }) => {
   const form = useApiForm({
     schema: formSchema,
     defaultValues: { bonusAmount: standardBonus, invoiceNumber: '', note: '' },
+    getConfirmation: () => ({
+      title: t('closing.confirmTitle', { holderName }),
+      message: t('closing.confirmMessage'),
+      confirmLabel: t('closing.titles.CloseMembership'),
+      isDestructive: true,
+    }),
     onSubmit: async values => {
-      const isConfirmed = await confirmAction({
-        title: t('closing.confirmTitle', { holderName }),
-        message: t('closing.confirmMessage'),
-        confirmLabel: t('closing.titles.CloseMembership'),
-        isDestructive: true,
-      });
-      if (isConfirmed) {
-        await closeMembership({
-          ...values,
-          membershipId,
-          settlementType,
-          expectedPaidTotal: paidTotal,
-        }).unwrap();
-        showSuccess(t('closing.closed'));
-        navigation.goBack();
-      }
+      await closeMembership({
+        ...values,
+        membershipId,
+        settlementType,
+        expectedPaidTotal: paidTotal,
+      }).unwrap();
+      showSuccess(t('closing.closed'));
+      navigation.goBack();
     },
   });
   const { setValue } = form;
@@ -128,6 +125,12 @@ const CloseMembershipForm = ({ membership }) => {
   );
 };
 
-export const CloseMembershipScreen = () => (
-  <MembershipLoader Form={CloseMembershipForm} />
-);
+export const CloseMembershipScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const query = useGetMembershipQuery(route.params.membershipId);
+  return (
+    <QueryLoader query={query} title={t('closing.titles.CloseMembership')}>
+      {membership => <CloseMembershipForm membership={membership} />}
+    </QueryLoader>
+  );
+};

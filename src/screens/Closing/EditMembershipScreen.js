@@ -1,12 +1,13 @@
 import { editMembershipSchema } from '@ponthuli/domain/schemas/corrections.js';
 import { useTranslation } from 'react-i18next';
+import { QueryLoader } from '../../components/common/QueryLoader';
 import {
   DueDayField,
   HolderFields,
 } from '../../components/forms/MembershipFields';
 import { useEditMembershipMutation } from '../../features/closing/closingApi';
+import { useGetMembershipQuery } from '../../features/savings/savingsApi';
 import { CorrectionForm } from './components/CorrectionForm';
-import { MembershipLoader } from './components/MembershipLoader';
 
 const EditMembershipForm = ({ membership }) => {
   const { t } = useTranslation();
@@ -26,6 +27,12 @@ const EditMembershipForm = ({ membership }) => {
   );
 };
 
-export const EditMembershipScreen = () => (
-  <MembershipLoader Form={EditMembershipForm} />
-);
+export const EditMembershipScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const query = useGetMembershipQuery(route.params.membershipId);
+  return (
+    <QueryLoader query={query} title={t('closing.titles.EditMembership')}>
+      {membership => <EditMembershipForm membership={membership} />}
+    </QueryLoader>
+  );
+};

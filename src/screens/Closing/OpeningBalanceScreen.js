@@ -1,9 +1,10 @@
 import { openingBalanceSchema } from '@ponthuli/domain/schemas/corrections.js';
 import { useTranslation } from 'react-i18next';
+import { QueryLoader } from '../../components/common/QueryLoader';
 import { AmountField, NumberField } from '../../components/forms';
 import { useCorrectOpeningBalanceMutation } from '../../features/closing/closingApi';
+import { useGetMembershipQuery } from '../../features/savings/savingsApi';
 import { CorrectionForm, ReasonField } from './components/CorrectionForm';
-import { MembershipLoader } from './components/MembershipLoader';
 
 const OpeningBalanceForm = ({ membership }) => {
   const { t } = useTranslation();
@@ -43,6 +44,12 @@ const OpeningBalanceForm = ({ membership }) => {
   );
 };
 
-export const OpeningBalanceScreen = () => (
-  <MembershipLoader Form={OpeningBalanceForm} />
-);
+export const OpeningBalanceScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const query = useGetMembershipQuery(route.params.membershipId);
+  return (
+    <QueryLoader query={query} title={t('closing.titles.OpeningBalance')}>
+      {membership => <OpeningBalanceForm membership={membership} />}
+    </QueryLoader>
+  );
+};

@@ -1,8 +1,9 @@
 import { reasonInputSchema } from '@ponthuli/domain/schemas/fields.js';
 import { useTranslation } from 'react-i18next';
+import { QueryLoader } from '../../components/common/QueryLoader';
 import { useReopenMembershipMutation } from '../../features/closing/closingApi';
+import { useGetMembershipQuery } from '../../features/savings/savingsApi';
 import { CorrectionForm, ReasonField } from './components/CorrectionForm';
-import { MembershipLoader } from './components/MembershipLoader';
 
 const ReopenMembershipForm = ({ membership }) => {
   const { t } = useTranslation();
@@ -23,6 +24,12 @@ const ReopenMembershipForm = ({ membership }) => {
   );
 };
 
-export const ReopenMembershipScreen = () => (
-  <MembershipLoader Form={ReopenMembershipForm} />
-);
+export const ReopenMembershipScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const query = useGetMembershipQuery(route.params.membershipId);
+  return (
+    <QueryLoader query={query} title={t('closing.titles.ReopenMembership')}>
+      {membership => <ReopenMembershipForm membership={membership} />}
+    </QueryLoader>
+  );
+};

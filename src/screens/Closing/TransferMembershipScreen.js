@@ -1,6 +1,5 @@
 import { formatPhone } from '@ponthuli/domain/phone.js';
 import { reasonInputSchema } from '@ponthuli/domain/schemas/fields.js';
-import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CustomerRow } from '../../components/cards/CustomerRow';
@@ -10,14 +9,14 @@ import { FormDialog } from '../../components/modals/FormDialog';
 import { colors } from '../../constants';
 import { useTransferMembershipMutation } from '../../features/closing/closingApi';
 import { useGetCustomersInfiniteQuery } from '../../features/customers/customersApi';
+import { useStaffRole } from '../../features/session/sessionHooks';
 import { showError, showSuccess } from '../../utils/messages';
 import { ReasonField } from './components/CorrectionForm';
-import { MembershipLoader } from './components/MembershipLoader';
 
-const TransferMembershipForm = ({ membership }) => {
-  const { id: membershipId, shopId, customerId, passbookNumber } = membership;
+export const TransferMembershipScreen = ({ navigation, route }) => {
+  const { membershipId, customerId, passbookNumber } = route.params;
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { shopId } = useStaffRole();
   const [search, setSearch] = useState();
   const [recipient, setRecipient] = useState(null);
   const query = useGetCustomersInfiniteQuery({ shopId, search });
@@ -58,7 +57,8 @@ const TransferMembershipForm = ({ membership }) => {
         <Button
           variant="outline"
           icon="plus"
-          label={t('closing.addCustomer')}
+          requiresNetwork
+          label={t('customers.add')}
           onPress={() => navigation.navigate('CustomerEditor')}
         />
       }
@@ -93,7 +93,3 @@ const TransferMembershipForm = ({ membership }) => {
     </Screen>
   );
 };
-
-export const TransferMembershipScreen = () => (
-  <MembershipLoader Form={TransferMembershipForm} />
-);

@@ -4,7 +4,8 @@ import {
 } from '@ponthuli/domain/schemas/customers.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Notice, QueryFallback, Screen } from '../../components/common';
+import { Notice } from '../../components/common';
+import { QueryLoader } from '../../components/common/QueryLoader';
 import { FormScreen, PhoneField, TextField } from '../../components/forms';
 import {
   useAddCustomerMutation,
@@ -87,7 +88,7 @@ const EditCustomerForm = ({ customer: { id, shopId, name, address } }) => {
 
   const form = useApiForm({
     schema: editCustomerSchema,
-    defaultValues: { shopId, name, address },
+    values: { shopId, name, address },
     onSubmit: async fields => {
       await updateCustomer({ ...fields, customerId: id }).unwrap();
       navigation.goBack();
@@ -111,12 +112,10 @@ const EditCustomerLoader = ({ customerId }) => {
   const { shopId } = useStaffRole();
   const query = useGetCustomerQuery({ shopId, customerId });
 
-  return query.currentData ? (
-    <EditCustomerForm customer={query.currentData} />
-  ) : (
-    <Screen title={t('customers.edit')}>
-      <QueryFallback query={query} />
-    </Screen>
+  return (
+    <QueryLoader query={query} title={t('customers.edit')}>
+      {customer => <EditCustomerForm customer={customer} />}
+    </QueryLoader>
   );
 };
 

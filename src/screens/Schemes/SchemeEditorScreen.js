@@ -2,7 +2,6 @@ import { schemeSchema } from '@ponthuli/domain/schemas/schemes.js';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '../../components/common';
 import { FormScreen, NumberField, TextField } from '../../components/forms';
-import { useConfirm } from '../../context/ConfirmContext';
 import {
   useCreateSchemeMutation,
   useUpdateSchemeMutation,
@@ -28,7 +27,6 @@ export const SchemeEditorScreen = ({ navigation, route }) => {
   const scheme = route.params?.scheme;
   const { t } = useTranslation();
   const { shopId } = useStaffRole();
-  const confirmAction = useConfirm();
   const [createScheme] = useCreateSchemeMutation();
   const [updateScheme] = useUpdateSchemeMutation();
   const { status, ...defaultValues } = scheme ?? NEW_SCHEME;
@@ -36,6 +34,14 @@ export const SchemeEditorScreen = ({ navigation, route }) => {
   const form = useApiForm({
     schema: schemeSchema,
     defaultValues,
+    getConfirmation: (_fields, newStatus) =>
+      newStatus === 'archived' && {
+        icon: 'archive-outline',
+        title: t('schemes.archiveTitle'),
+        message: t('schemes.archiveHelp'),
+        confirmLabel: t('schemes.archive'),
+        isDestructive: true,
+      },
     onSubmit: async (fields, newStatus) => {
       const request = scheme
         ? updateScheme({ ...fields, schemeId: scheme.id, status: newStatus })
@@ -45,19 +51,6 @@ export const SchemeEditorScreen = ({ navigation, route }) => {
       navigation.goBack();
     },
   });
-
-  const archiveScheme = async () => {
-    const isConfirmed = await confirmAction({
-      icon: 'archive-outline',
-      title: t('schemes.archiveTitle'),
-      message: t('schemes.archiveHelp'),
-      confirmLabel: t('schemes.archive'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await form.submitForm('archived');
-    }
-  };
 
   return (
     <FormScreen
@@ -114,7 +107,7 @@ export const SchemeEditorScreen = ({ navigation, route }) => {
           icon="archive-outline"
           requiresNetwork
           label={t('schemes.archive')}
-          onPress={archiveScheme}
+          onPress={() => form.submitForm('archived')}
         />
       )}
     </FormScreen>

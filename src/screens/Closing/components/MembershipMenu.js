@@ -48,7 +48,13 @@ export const MembershipMenu = ({ membership }) => {
   const navigation = useNavigation();
   const isPermitted = usePermissions();
   const [isOpen, setIsOpen] = useState(false);
-  const { id: membershipId, customerId, customerPhone, status } = membership;
+  const {
+    id: membershipId,
+    customerId,
+    customerPhone,
+    passbookNumber,
+    status,
+  } = membership;
   const isOwnMembership = hasConflictOfInterest(useStaffRole(), customerId);
   const items = MENU_ITEMS.filter(
     item =>
@@ -88,7 +94,13 @@ export const MembershipMenu = ({ membership }) => {
                 key={route}
                 icon={icon}
                 title={t(`closing.titles.${route}`)}
-                onPress={() => openScreen(route, { membershipId })}
+                onPress={() =>
+                  openScreen(route, {
+                    membershipId,
+                    customerId,
+                    passbookNumber,
+                  })
+                }
               />
             ))}
           </Column>
