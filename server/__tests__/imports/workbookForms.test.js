@@ -125,6 +125,21 @@ test('the 1904 date system is recognized as LibreOffice writes it', async () => 
   expect(passbooks).toEqual(cleanPassbooks);
 });
 
+test('a comment part that exceljs cannot read is ignored', async () => {
+  const workbook = await buildWorkbook(ROWS, worksheet => {
+    worksheet.getCell('B2').note = 'Pays on Fridays';
+  });
+  const archive = await JSZip.loadAsync(workbook);
+  archive.file('xl/comments1.xml', '<x:comments xmlns:x="urn:example"/>');
+
+  const passbooks = await importIntoNewShop(
+    server,
+    await archive.generateAsync({ type: 'nodebuffer' }),
+  );
+
+  expect(passbooks).toEqual(cleanPassbooks);
+});
+
 test('a formula that returns 0 is not blank', async () => {
   const workbook = await buildWorkbook(
     ROWS,

@@ -2,11 +2,19 @@ import { roundDecimal } from '@ponthuli/domain/money.js';
 import ExcelJS from 'exceljs';
 import { ApiError } from '../../../ApiError.js';
 import { normalizeCellText } from './cellText.js';
-import { inspectWorkbook } from './inspectWorkbook.js';
+import { unpackWorkbook } from './unpackWorkbook.js';
 import { convertDateToSerial, convertSerialToDate } from './serialDates.js';
 
-// exceljs expands a validation of a whole column into one object per cell.
-const IGNORED_NODES = ['dataValidations', 'conditionalFormatting'];
+// exceljs expands a validation of a whole column into one object per cell. The last four nodes
+// refer to parts that unpackWorkbook omits.
+const IGNORED_NODES = [
+  'dataValidations',
+  'conditionalFormatting',
+  'drawing',
+  'hyperlinks',
+  'picture',
+  'tableParts',
+];
 const EXCEL_SIGNIFICANT_DIGITS = 15;
 const GRAM_DECIMAL_PLACES = 3;
 
@@ -34,9 +42,6 @@ const formatValue = (value, cell, properties) => {
   }
   if (value?.richText) {
     return value.richText.map(run => run.text).join('');
-  }
-  if (value?.hyperlink) {
-    return formatValue(value.text, cell, properties);
   }
   return String(value?.error ?? value ?? '');
 };
@@ -86,9 +91,9 @@ const readWorksheet = (worksheet, properties) => {
 /** Returns the visible sheets with their filled rows, each { rowNumber, cells, mergedIndexes }. */
 export const readWorkbook = async bytes => {
   try {
-    const properties = await inspectWorkbook(bytes);
+    const { workbookBytes, properties } = await unpackWorkbook(bytes);
     // The streaming reader of exceljs corrupts a multi-byte character that spans two chunks.
-    const workbook = await new ExcelJS.Workbook().xlsx.load(bytes, {
+    const workbook = await new ExcelJS.Workbook().xlsx.load(workbookBytes, {
       ignoreNodes: IGNORED_NODES,
     });
     return workbook.worksheets
