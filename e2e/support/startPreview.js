@@ -3,7 +3,7 @@ import express from 'express';
 import { DEMO_LOGINS } from '../../dev/seed/demoLogins.js';
 import { seedDemoData } from '../../dev/seed/seedDemoData.js';
 import { fetchBody } from '../../dev/testing/apiClient.js';
-import { createTestUser } from '../../dev/testing/fixtures.js';
+import { createTestUser, setClock } from '../../dev/testing/fixtures.js';
 import { startTestServer } from '../../dev/testing/startTestServer.js';
 import {
   serializeSession,
@@ -12,6 +12,8 @@ import {
 import { PREVIEW_DIRECTORY, PROJECT_DIRECTORY } from './buildPreview.js';
 import { launchBrowser } from './launchBrowser.js';
 
+// The server and the browser start at this time, so results do not depend on the date.
+const START_TIME = '2027-01-08T11:00:00+05:30';
 const VIEWPORT_HEIGHTS = { 320: 640, 390: 800 };
 
 const replaceLocalStorage = ([key, value]) => {
@@ -50,6 +52,7 @@ const signInDemoUsers = async server => {
 /** Starts a seeded server, the built preview and Chromium. */
 export const startPreview = async () => {
   const server = await startTestServer();
+  await setClock(server, START_TIME);
   await seedDemoData(server.context);
   const httpServer = await servePreview();
   const origin = `http://127.0.0.1:${httpServer.address().port}`;
@@ -57,6 +60,7 @@ export const startPreview = async () => {
 
   const createPage = async () => {
     const page = await browser.newPage();
+    await page.clock.setSystemTime(START_TIME);
     await page.addInitScript(
       `window.previewApiUrl = ${JSON.stringify(server.baseUrl)}`,
     );
@@ -65,13 +69,16 @@ export const startPreview = async () => {
 
   /**
    * Opens a fresh install: signed out, as user, or as user in the staff role of shop.
-   * Passing reusedPage is much faster than creating a page.
+   * Passing reusedPage is much faster than creating a page. handleApiRequest is a Playwright
+   * route handler.
    */
   const openApp = async ({
     user,
     shop,
     locale = 'en',
     width = 390,
+    height = VIEWPORT_HEIGHTS[width],
+    handleApiRequest,
     reusedPage,
   } = {}) => {
     const session = {
@@ -81,7 +88,7 @@ export const startPreview = async () => {
       locale,
     };
     const page = reusedPage ?? (await createPage());
-    await page.setViewportSize({ width, height: VIEWPORT_HEIGHTS[width] });
+    await page.setViewportSize({ width, height });
     await page.context().setOffline(false);
     await page.unrouteAll({ behavior: 'ignoreErrors' });
     await page.goto(`${origin}/blank`);
@@ -89,6 +96,9 @@ export const startPreview = async () => {
       SESSION_STORAGE_KEY,
       serializeSession(session),
     ]);
+    if (handleApiRequest) {
+      await page.route(`${server.baseUrl}/**`, handleApiRequest);
+    }
     await page.goto(origin);
     await page.waitForFunction('window.navigationRef?.isReady()');
     return page;

@@ -34,6 +34,7 @@ export const Header = ({ title, onTitlePress, headerRight }) => {
 
   return (
     <Row
+      testID="header"
       gap="xs"
       style={[styles.header, { paddingTop: insets.top + spacing.xs }]}
     >

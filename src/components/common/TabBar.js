@@ -9,7 +9,7 @@ const MAX_BADGE_COUNT = 99;
 /** Overlays the top right corner of an icon. */
 export const CountBadge = ({ count, style }) =>
   count > 0 && (
-    <View style={[styles.badge, style]}>
+    <View testID="count-badge" style={[styles.badge, style]}>
       <AppText
         variant="caption"
         weight="bold"
