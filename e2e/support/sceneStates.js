@@ -37,8 +37,8 @@ const failResponse = route =>
 const triggerRefetch = () =>
   document.dispatchEvent(new Event('visibilitychange'));
 
-// Runs in the browser, which ignores the system font size. The limits repeat the
-// maxFontSizeMultiplier and allowFontScaling props of the app.
+// Runs in the browser, which ignores the system font size. The limits repeat
+// getMaxFontScale and the app's maxFontSizeMultiplier and allowFontScaling props.
 const doubleFontSize = () => {
   const FONT_SCALES = [
     ['[aria-hidden=true], [data-testid=count-badge]', 1],
@@ -47,9 +47,11 @@ const doubleFontSize = () => {
     ['body', 2],
   ];
   for (const element of document.querySelectorAll('[style*=font-size]')) {
-    const [, scale] = FONT_SCALES.find(([selector]) =>
+    const [, containerScale] = FONT_SCALES.find(([selector]) =>
       element.closest(selector),
     );
+    const variantScale = Math.max(28 / parseFloat(element.style.fontSize), 1.3);
+    const scale = Math.min(containerScale, variantScale);
     for (const property of ['fontSize', 'lineHeight']) {
       element.style[property] =
         `${parseFloat(element.style[property]) * scale}px`;

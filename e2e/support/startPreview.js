@@ -16,6 +16,18 @@ import { launchBrowser } from './launchBrowser.js';
 const START_TIME = '2027-01-08T11:00:00+05:30';
 const VIEWPORT_HEIGHTS = { 320: 640, 390: 800 };
 
+// Runs in the browser. page.clock would also replace the timers and animation frames.
+const offsetDate = offsetMs => {
+  const SystemDate = Date;
+  window.Date = class extends SystemDate {
+    static now = () => SystemDate.now() + offsetMs;
+
+    constructor(...dateArguments) {
+      super(...(dateArguments.length > 0 ? dateArguments : [Date.now()]));
+    }
+  };
+};
+
 const replaceLocalStorage = ([key, value]) => {
   localStorage.clear();
   localStorage.setItem(key, value);
@@ -60,7 +72,10 @@ export const startPreview = async () => {
 
   const createPage = async () => {
     const page = await browser.newPage();
-    await page.clock.setSystemTime(START_TIME);
+    await page.addInitScript(
+      offsetDate,
+      server.context.clock.getNow() - Date.now(),
+    );
     await page.addInitScript(
       `window.previewApiUrl = ${JSON.stringify(server.baseUrl)}`,
     );

@@ -13,6 +13,9 @@ const FONT_FAMILIES = {
 const LINE_HEIGHT_RATIOS = { latin: 1.4, tamil: 1.6 };
 const TAMIL_CHARACTER = /[\u0b80-\u0bff]/;
 
+const MAX_SCALED_FONT_SIZE = 28;
+const MIN_FONT_SCALE_LIMIT = 1.3;
+
 const TEXT_VARIANTS = {
   caption: { fontSize: 12, defaultWeight: 'medium' },
   body: { fontSize: 14, defaultWeight: 'medium' },
@@ -35,3 +38,10 @@ export const getFontStyle = (text, variant, weight) => {
     lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIOS[script]),
   };
 };
+
+/** Body text doubles with the system font size. Larger text grows less, so its words still fit. */
+export const getMaxFontScale = variant =>
+  Math.max(
+    MAX_SCALED_FONT_SIZE / TEXT_VARIANTS[variant].fontSize,
+    MIN_FONT_SCALE_LIMIT,
+  );

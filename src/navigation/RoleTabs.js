@@ -1,6 +1,5 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { renderTabBar } from '../components/common/TabBar';
+import { BottomTabs } from '../components/common/BottomTabs';
 import { useUnreadCount } from '../features/notifications/useUnreadCount';
 import { FavouritesScreen } from '../screens/Catalogue/FavouritesScreen';
 import { CustomersScreen } from '../screens/Customers/CustomersScreen';
@@ -11,66 +10,66 @@ import { VerifyQueueScreen } from '../screens/Payments/VerifyQueueScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { ShopMenuScreen } from '../screens/Settings/ShopMenuScreen';
 
-const Tab = createBottomTabNavigator();
-const SCREEN_OPTIONS = { headerShown: false };
-
 export const CustomerTabs = () => {
   const { t } = useTranslation();
   const unreadCount = useUnreadCount();
-  return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
-      <Tab.Screen
-        name="HomeTab"
-        component={HomeScreen}
-        options={{ title: t('common.tabs.home'), icon: 'home' }}
-      />
-      <Tab.Screen
-        name="FavouritesTab"
-        component={FavouritesScreen}
-        options={{ title: t('common.tabs.favourites'), icon: 'heart' }}
-      />
-      <Tab.Screen
-        name="NotificationsTab"
-        component={NotificationsScreen}
-        options={{
-          title: t('common.tabs.notifications'),
-          icon: 'bell',
-          badgeCount: unreadCount,
-        }}
-      />
-      <Tab.Screen
-        name="SettingsTab"
-        component={SettingsScreen}
-        options={{ title: t('common.tabs.settings'), icon: 'cog' }}
-      />
-    </Tab.Navigator>
-  );
+  const tabs = [
+    {
+      name: 'HomeTab',
+      component: HomeScreen,
+      title: t('common.tabs.home'),
+      icon: 'home',
+    },
+    {
+      name: 'FavouritesTab',
+      component: FavouritesScreen,
+      title: t('common.tabs.favourites'),
+      icon: 'heart',
+    },
+    {
+      name: 'NotificationsTab',
+      component: NotificationsScreen,
+      title: t('common.tabs.notifications'),
+      icon: 'bell',
+      badgeCount: unreadCount,
+    },
+    {
+      name: 'SettingsTab',
+      component: SettingsScreen,
+      title: t('common.tabs.settings'),
+      icon: 'cog',
+    },
+  ];
+  return <BottomTabs tabs={tabs} />;
 };
 
 export const StaffTabs = () => {
   const { t } = useTranslation();
-  return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
-      <Tab.Screen
-        name="DashboardTab"
-        component={DashboardScreen}
-        options={{ title: t('common.tabs.dashboard'), icon: 'view-dashboard' }}
-      />
-      <Tab.Screen
-        name="CustomersTab"
-        component={CustomersScreen}
-        options={{ title: t('common.tabs.customers'), icon: 'account-group' }}
-      />
-      <Tab.Screen
-        name="VerifyTab"
-        component={VerifyQueueScreen}
-        options={{ title: t('common.tabs.verify'), icon: 'check-decagram' }}
-      />
-      <Tab.Screen
-        name="ShopTab"
-        component={ShopMenuScreen}
-        options={{ title: t('common.tabs.shop'), icon: 'storefront' }}
-      />
-    </Tab.Navigator>
-  );
+  const tabs = [
+    {
+      name: 'DashboardTab',
+      component: DashboardScreen,
+      title: t('common.tabs.dashboard'),
+      icon: 'view-dashboard',
+    },
+    {
+      name: 'CustomersTab',
+      component: CustomersScreen,
+      title: t('common.tabs.customers'),
+      icon: 'account-group',
+    },
+    {
+      name: 'VerifyTab',
+      component: VerifyQueueScreen,
+      title: t('common.tabs.verify'),
+      icon: 'check-decagram',
+    },
+    {
+      name: 'ShopTab',
+      component: ShopMenuScreen,
+      title: t('common.tabs.shop'),
+      icon: 'storefront',
+    },
+  ];
+  return <BottomTabs tabs={tabs} />;
 };

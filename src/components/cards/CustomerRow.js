@@ -1,9 +1,7 @@
 import { formatPhone } from '@ponthuli/domain/phone.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../constants';
 import { getToday } from '../../utils/today';
-import { Avatar, Badge, ListCard, ListRow, Row } from '../common';
+import { Avatar, ListCard, ListRow } from '../common';
 
 const STATUS_TONES = {
   overdue: 'error',
@@ -41,19 +39,12 @@ export const CustomerRow = ({ customer, onPress }) => {
         leading={<Avatar name={name} />}
         title={name}
         subtitle={details.filter(Boolean).join(' · ')}
+        badge={{
+          tone: STATUS_TONES[status],
+          label: t(`customers.status.${status}`),
+        }}
         onPress={onPress}
-      >
-        <Row style={styles.status}>
-          <Badge
-            tone={STATUS_TONES[status]}
-            label={t(`customers.status.${status}`)}
-          />
-        </Row>
-      </ListRow>
+      />
     </ListCard>
   );
 };
-
-const styles = StyleSheet.create({
-  status: { marginTop: spacing.xs },
-});

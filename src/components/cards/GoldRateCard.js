@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, spacing } from '../../constants';
 import {
   AppText,
+  Caption,
   Card,
   Column,
   Icon,
@@ -21,9 +22,7 @@ const RateFigure = ({ purity, date, rate }) => {
   const { fontScale } = useWindowDimensions();
   return (
     <Column style={[styles.figure, { width: MIN_FIGURE_WIDTH * fontScale }]}>
-      <AppText variant="caption" color={colors.textSecondary}>
-        {describeRateDate(t, purity, date)}
-      </AppText>
+      <Caption>{describeRateDate(t, purity, date)}</Caption>
       <AppText variant="heading" color={colors.goldText}>
         {t('common.ratePerGram', { rate })}
       </AppText>

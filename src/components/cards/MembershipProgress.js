@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { colors } from '../../constants';
-import { AppText, Avatar, Column, ProgressBar, Row } from '../common';
+import { AppText, Avatar, Caption, Column, ProgressBar, Row } from '../common';
 
 /** The heading is the scheme, or with isHolderFirst the holder and their avatar. */
 export const MembershipProgress = ({ membership, isHolderFirst = false }) => {
@@ -26,9 +25,9 @@ export const MembershipProgress = ({ membership, isHolderFirst = false }) => {
           <AppText variant={isHolderFirst ? 'heading' : 'body'} weight="bold">
             {title}
           </AppText>
-          <AppText variant="caption" color={colors.textSecondary}>
+          <Caption>
             {t('common.nameWithPassbook', { name, passbookNumber })}
-          </AppText>
+          </Caption>
         </Column>
         {hasStarted && (
           <AppText

@@ -2,12 +2,13 @@ import { formatRupees } from '@ponthuli/domain/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { colors, spacing } from '../../constants';
+import { spacing } from '../../constants';
 import {
   describePaymentTime,
   describeRecorder,
 } from '../../features/payments/describePayment';
-import { AppText, Row, Touchable } from '../common';
+import { useLocale } from '../../hooks/useLocale';
+import { AppText, Caption, Row, Touchable } from '../common';
 import { PaymentStatusBadge } from './PaymentStatusBadge';
 
 /** The amount moves below a name that is too long to share the line. */
@@ -22,12 +23,13 @@ export const HolderAndAmount = ({ payment }) => (
 
 /** A row of a ListCard that opens a payment for staff. */
 export const PaymentSummaryRow = ({ payment }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const navigation = useNavigation();
   const details = [
     t(`terms.paymentMode.${payment.mode}`),
     describeRecorder(t, payment),
-    describePaymentTime(payment, i18n.language),
+    describePaymentTime(payment, locale),
   ];
 
   return (
@@ -39,9 +41,7 @@ export const PaymentSummaryRow = ({ payment }) => {
     >
       <HolderAndAmount payment={payment} />
       <Row gap="sm" spread wrap style={styles.details}>
-        <AppText variant="caption" color={colors.textSecondary}>
-          {details.join(' · ')}
-        </AppText>
+        <Caption>{details.join(' · ')}</Caption>
         <PaymentStatusBadge payment={payment} />
       </Row>
     </Touchable>

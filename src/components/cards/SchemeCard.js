@@ -8,9 +8,10 @@ import {
 import {
   AppText,
   Badge,
+  Caption,
   Card,
+  Chevron,
   Column,
-  Icon,
   IconCircle,
   Notice,
   Row,
@@ -29,11 +30,9 @@ export const SchemeCard = ({ scheme, onPress }) => {
         />
         <Column fill>
           <AppText variant="heading">{scheme.name}</AppText>
-          <AppText variant="caption" color={colors.textSecondary}>
-            {t(`terms.schemeType.${scheme.type}`)}
-          </AppText>
+          <Caption>{t(`terms.schemeType.${scheme.type}`)}</Caption>
         </Column>
-        <Icon name="chevron-right" size={20} color={colors.textSecondary} />
+        <Chevron />
       </Row>
       <Row spread wrap>
         <AppText

@@ -1,5 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import { colors, getFontStyle } from '../../constants';
+import { colors, getFontStyle, getMaxFontScale } from '../../constants';
 
 export const AppText = ({
   variant = 'body',
@@ -11,6 +11,7 @@ export const AppText = ({
   ...props
 }) => (
   <Text
+    maxFontSizeMultiplier={getMaxFontScale(variant)}
     style={[
       getFontStyle(String(children), variant, weight),
       styles.text,
@@ -21,6 +22,14 @@ export const AppText = ({
   >
     {children}
   </Text>
+);
+
+export const Caption = props => (
+  <AppText variant="caption" color={colors.textSecondary} {...props} />
+);
+
+export const SectionHeading = props => (
+  <AppText role="heading" variant="heading" {...props} />
 );
 
 const styles = StyleSheet.create({

@@ -34,6 +34,14 @@ const VARIANTS = {
   },
 };
 
+// A disabled label can be a countdown or the offline message, so it keeps a contrast of 4.5.
+const getDisabledVariant = variant => ({
+  color: colors.textSecondary,
+  backgroundColor: variant === 'text' ? colors.transparent : colors.border,
+  borderColor: colors.transparent,
+  opacity: 1,
+});
+
 /**
  * With requiresNetwork, the button is disabled while offline and says so. With fill, it
  * takes the free width of a Row.
@@ -51,13 +59,22 @@ export const Button = ({
 }) => {
   const { t } = useTranslation();
   const isUnavailable = useIsOffline() && requiresNetwork;
-  const { color, ...surfaceStyle } = VARIANTS[variant];
+  const isDisabled = disabled || isUnavailable;
+  const { color, ...surfaceStyle } = isDisabled
+    ? getDisabledVariant(variant)
+    : VARIANTS[variant];
 
   return (
     <Touchable
-      disabled={disabled || isLoading || isUnavailable}
+      disabled={isDisabled || isLoading}
       aria-busy={isLoading}
-      style={[styles.button, surfaceStyle, fill && styles.fill, style]}
+      style={[
+        styles.button,
+        surfaceStyle,
+        fill && styles.fill,
+        isLoading && styles.loading,
+        style,
+      ]}
       {...props}
     >
       {isLoading && <ActivityIndicator color={color} aria-hidden />}
@@ -89,5 +106,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   fill: { flexGrow: 1, flexShrink: 1 },
+  loading: { opacity: 0.85 },
   labels: { flexShrink: 1 },
 });

@@ -6,6 +6,10 @@ export const Icon = ({ name, size = 22, color = colors.teal }) => (
   <MaterialDesignIcons name={name} size={size} color={color} aria-hidden />
 );
 
+export const Chevron = () => (
+  <Icon name="chevron-right" size={20} color={colors.textSecondary} />
+);
+
 export const IconCircle = ({ name, tone = 'neutral', size = 40 }) => {
   const { color, backgroundColor } = tones[tone];
   return (

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import {
   colors,
   getFontStyle,
+  getMaxFontScale,
   radii,
   spacing,
   TOUCH_TARGET_SIZE,
@@ -49,6 +50,7 @@ export const Input = ({
       ) : null}
       <TextInput
         value={value}
+        maxFontSizeMultiplier={getMaxFontScale('input')}
         placeholderTextColor={colors.textSecondary}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}

@@ -1,19 +1,24 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../constants';
-import { AppText } from './AppText';
+import { spacing } from '../../constants';
+import { AppText, Caption } from './AppText';
+import { Badge } from './Badge';
 import { Card } from './Card';
-import { Icon, IconCircle } from './Icon';
-import { Column, Divider } from './Layout';
+import { Chevron, Icon, IconCircle } from './Icon';
+import { Column, Divider, Row } from './Layout';
 import { Touchable } from './Touchable';
 
-/** children go below the subtitle. A pressable row with no `trailing` shows a chevron. */
+/**
+ * badge holds the props of a Badge. It and children go below the subtitle. A pressable row with
+ * no `trailing` shows a chevron.
+ */
 export const ListRow = ({
   icon,
   iconTone,
   leading,
   title,
   subtitle,
+  badge,
   trailing,
   children,
   ...props
@@ -24,20 +29,27 @@ export const ListRow = ({
       {icon ? <IconCircle name={icon} tone={iconTone} /> : leading}
       <Column fill>
         <AppText variant="label">{title}</AppText>
-        {subtitle ? (
-          <AppText variant="caption" color={colors.textSecondary}>
-            {subtitle}
-          </AppText>
-        ) : null}
+        {subtitle ? <Caption>{subtitle}</Caption> : null}
+        {badge && (
+          <Row style={styles.badge}>
+            <Badge {...badge} />
+          </Row>
+        )}
         {children}
       </Column>
-      {trailing ??
-        (props.onPress && (
-          <Icon name="chevron-right" size={20} color={colors.textSecondary} />
-        ))}
+      {trailing ?? (props.onPress && <Chevron />)}
     </Container>
   );
 };
+
+export const RadioRow = ({ isChecked, ...props }) => (
+  <ListRow
+    role="radio"
+    aria-checked={isChecked}
+    trailing={<Icon name={isChecked ? 'radiobox-marked' : 'radiobox-blank'} />}
+    {...props}
+  />
+);
 
 /** A card of rows with a divider between them. */
 export const ListCard = ({ children }) => (
@@ -58,5 +70,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  badge: { marginTop: spacing.xs },
   card: { gap: 0, paddingVertical: 0 },
 });

@@ -1,14 +1,19 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useState } from 'react';
 import { spacing } from '../../constants';
 import { PagedList } from './PagedList';
 import { SearchBar } from './SearchBar';
 
-/** A search bar above a PagedList of customers or memberships. search is the query's argument. */
+/**
+ * A search bar above a PagedList of customers or memberships. search is the query's argument.
+ * noMatchAction holds the props of a Button that replaces "Show all".
+ */
 export const SearchableList = ({
   search,
   onSearch,
+  isSearchFocused,
+  noMatchAction,
   emptyState,
   ...listProps
 }) => {
@@ -20,7 +25,7 @@ export const SearchableList = ({
     icon: 'account-search-outline',
     title: t('customers.noMatch'),
     message: t('customers.noMatchHelp'),
-    action: {
+    action: noMatchAction ?? {
       variant: 'outline',
       label: t('customers.showAll'),
       onPress: () => setSearchBarKey(searchBarKey + 1),
@@ -33,13 +38,14 @@ export const SearchableList = ({
         <SearchBar
           key={searchBarKey}
           placeholder={t('customers.searchPlaceholder')}
+          autoFocus={isSearchFocused}
           onSearch={onSearch}
         />
       </View>
       {/* The key resets the scroll offset for each search. */}
       <PagedList
         key={`search:${search}`}
-        keyboardDismissMode="on-drag"
+
         emptyState={search ? noMatchState : emptyState}
         {...listProps}
       />

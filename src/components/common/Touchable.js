@@ -9,9 +9,9 @@ export const Touchable = ({ style, disabled, onPress, ...props }) => (
     onPress={() => onPress()}
     style={({ pressed }) => [
       styles.target,
-      style,
       pressed && styles.pressed,
       disabled && styles.disabled,
+      style,
     ]}
     {...props}
   />

@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants';
 import { useAdapters } from '../../context/AdaptersContext';
+import { useLocale } from '../../hooks/useLocale';
 import { getToday } from '../../utils/today';
 import { AppText, Column, Icon, Touchable } from '../common';
 import { getInputFrameStyle } from '../common/Input';
@@ -18,7 +19,8 @@ export const DateInput = ({
   minimumDate,
   maximumDate,
 }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const { DatePicker } = useAdapters();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -28,7 +30,7 @@ export const DateInput = ({
     }
     return value === getToday()
       ? t('common.todayDate', { date: value })
-      : formatDate(value, i18n.language);
+      : formatDate(value, locale);
   };
 
   const selectDate = date => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants';
 import { translateError } from '../../utils/messages';
-import { AppText, Column } from '../common';
+import { AppText, Caption, Column } from '../common';
 
 /** Puts a label above an input, and its error or hint below. error comes from useController. */
 export const Field = ({ label, isOptional, hint, error, children }) => {
@@ -19,11 +19,7 @@ export const Field = ({ label, isOptional, hint, error, children }) => {
             : t([`validation.${error.message}`, 'validation.INVALID_VALUE'])}
         </AppText>
       )}
-      {hint && !error ? (
-        <AppText variant="caption" color={colors.textSecondary}>
-          {hint}
-        </AppText>
-      ) : null}
+      {hint && !error ? <Caption>{hint}</Caption> : null}
     </Column>
   );
 };

@@ -7,6 +7,7 @@ import { useImageUpload } from '../../features/catalogue/useImageUpload';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import {
   AppText,
+  Caption,
   Column,
   Icon,
   IconCircle,
@@ -40,13 +41,13 @@ const UploadProgress = ({ number, count, fraction }) => {
   const { t } = useTranslation();
   return (
     <Column gap="xs">
-      <AppText variant="caption" color={colors.textSecondary}>
+      <Caption>
         {t('catalogue.images.uploading', {
           number,
           total: count,
           percent: Math.round(fraction * 100),
         })}
-      </AppText>
+      </Caption>
       <ProgressBar fraction={fraction} />
     </Column>
   );

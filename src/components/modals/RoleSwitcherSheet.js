@@ -6,7 +6,7 @@ import {
   selectActiveShopId,
   setActiveShop,
 } from '../../features/session/sessionSlice';
-import { Avatar, Button, Column, Icon, IconCircle, ListRow } from '../common';
+import { Avatar, Button, Column, IconCircle, RadioRow } from '../common';
 import { Sheet } from './Sheet';
 
 export const RoleSwitcherSheet = ({ onClose }) => {
@@ -17,13 +17,7 @@ export const RoleSwitcherSheet = ({ onClose }) => {
   const activeShopId = useSelector(selectActiveShopId);
 
   const getOptionProps = shopId => ({
-    role: 'radio',
-    'aria-checked': shopId === activeShopId,
-    trailing: (
-      <Icon
-        name={shopId === activeShopId ? 'radiobox-marked' : 'radiobox-blank'}
-      />
-    ),
+    isChecked: shopId === activeShopId,
     onPress: () => {
       onClose();
       dispatch(setActiveShop(shopId));
@@ -38,14 +32,14 @@ export const RoleSwitcherSheet = ({ onClose }) => {
   return (
     <Sheet title={t('settings.switchRole')} onClose={onClose}>
       <Column>
-        <ListRow
+        <RadioRow
           leading={<IconCircle name="account-outline" size={44} />}
           title={t('settings.mySavings')}
           subtitle={t('terms.role.customer')}
           {...getOptionProps(null)}
         />
         {staffRoles.map(({ shopId, shopName, shopLogoUrl, role }) => (
-          <ListRow
+          <RadioRow
             key={shopId}
             leading={<Avatar name={shopName} imageUrl={shopLogoUrl} />}
             title={shopName}

@@ -2,7 +2,7 @@ import { calculateGrams, formatRupees } from '@ponthuli/domain/money.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../constants';
-import { AppText, Column, DetailRow, Row } from '../common';
+import { AppText, Caption, Column, DetailRow, Row } from '../common';
 import { AmountField } from '../forms';
 
 /** amount is null while the typed amount is invalid, and rate22k while today has no rate. */
@@ -21,9 +21,9 @@ export const PaymentSummary = ({ membership, amount, rate22k }) => {
       <Row spread wrap>
         <Column style={styles.passbook}>
           <AppText variant="label">{schemeName}</AppText>
-          <AppText variant="caption" color={colors.textSecondary}>
+          <Caption>
             {t('common.nameWithPassbook', { name: holderName, passbookNumber })}
-          </AppText>
+          </Caption>
         </Column>
         {instalment !== null && (
           <AppText variant="hero" color={colors.teal}>

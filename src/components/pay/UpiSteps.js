@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Share, StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../constants';
 import { useAction } from '../../hooks/useAction';
-import { AppText, Column, IconButton, Row } from '../common';
+import { AppText, Caption, Column, IconButton, Row } from '../common';
 import { TextField } from '../forms';
 import { UpiQrCode } from './UpiQrCode';
 
@@ -26,9 +26,7 @@ const TransferStep = ({ shop, amount }) => {
       </Row>
       <Row>
         <UpiQrCode shop={shop} amount={amount} size={QR_CODE_SIZE} />
-        <AppText variant="caption" color={colors.textSecondary}>
-          {t('pay.upi.transferHelp')}
-        </AppText>
+        <Caption>{t('pay.upi.transferHelp')}</Caption>
       </Row>
     </Column>
   );

@@ -1,5 +1,6 @@
 import { sendOtpSchema } from '@ponthuli/domain/schemas/auth.js';
 import { useIsFocused } from '@react-navigation/native';
+import { useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,8 +11,14 @@ import {
   View,
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useRef } from 'react';
-import { AppText, Button, Column, Logo, Notice } from '../../components/common';
+import {
+  AppText,
+  Button,
+  Caption,
+  Column,
+  Logo,
+  Notice,
+} from '../../components/common';
 import { LanguageToggle } from '../../components/common/LanguageToggle';
 import { PhoneField } from '../../components/forms';
 import { colors, spacing } from '../../constants';
@@ -85,13 +92,7 @@ export const SignInScreen = ({ navigation }) => {
             isLoading={form.formState.isSubmitting}
             onPress={form.submitForm}
           />
-          <AppText
-            variant="caption"
-            color={colors.textSecondary}
-            align="center"
-          >
-            {t('auth.smsHint')}
-          </AppText>
+          <Caption align="center">{t('auth.smsHint')}</Caption>
         </ScrollView>
       </SafeAreaView>
     </KeyboardAvoidingView>

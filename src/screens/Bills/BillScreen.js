@@ -3,11 +3,11 @@ import { renderBillHtml } from '@ponthuli/domain/documents/billHtml.js';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton, QueryScreen, Row } from '../../components/common';
+import { ShareButtons } from '../../components/cards/ShareButtons';
+import { QueryScreen } from '../../components/common';
 import { colors, spacing } from '../../constants';
 import { useDocumentSharing } from '../../features/bills/useDocumentSharing';
 import { usePassbookPayment } from '../../features/pay/usePassbookPayment';
-import { useAction } from '../../hooks/useAction';
 import { useLocale } from '../../hooks/useLocale';
 import { BillCard } from './components/BillCard';
 
@@ -19,34 +19,19 @@ export const BillScreen = ({ route }) => {
   const { sharePdf, shareImageToWhatsApp } = useDocumentSharing();
 
   // WhatsApp gets the image, which a chat shows without a PDF viewer.
-  const [shareBillImage, isSharingImage] = useAction(({ bill }) =>
-    shareImageToWhatsApp(captureViewRef, bill.number),
-  );
-  const [shareBillPdf, isSharingPdf] = useAction(payment =>
-    sharePdf(
-      renderBillHtml(buildBillContent(payment, locale)),
-      payment.bill.number,
-    ),
-  );
-
   const renderFooter = payment => (
-    <Row gap="sm">
-      <IconButton
-        icon="share-variant"
-        variant="outline"
-        label={t('bills.sharePdf')}
-        disabled={isSharingPdf || isSharingImage}
-        onPress={() => shareBillPdf(payment)}
-      />
-      <Button
-        fill
-        icon="whatsapp"
-        label={t('bills.shareToWhatsApp')}
-        isLoading={isSharingImage}
-        disabled={isSharingPdf}
-        onPress={() => shareBillImage(payment)}
-      />
-    </Row>
+    <ShareButtons
+      shareLabel={t('bills.sharePdf')}
+      onShare={() =>
+        sharePdf(
+          renderBillHtml(buildBillContent(payment, locale)),
+          payment.bill.number,
+        )
+      }
+      onShareToWhatsApp={() =>
+        shareImageToWhatsApp(captureViewRef, payment.bill.number)
+      }
+    />
   );
 
   return (

@@ -3,14 +3,12 @@ import { renderStatementHtml } from '@ponthuli/domain/documents/statementHtml.js
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
-  Badge,
   Button,
   Column,
   EmptyState,
   ListCard,
   ListRow,
   QueryScreen,
-  Row,
 } from '../../components/common';
 import { colors } from '../../constants';
 import { useDocumentSharing } from '../../features/bills/useDocumentSharing';
@@ -27,14 +25,9 @@ const BillRow = ({ payment: { amount, paymentDate, bill }, onPress }) => {
       iconTone={isCancelled ? 'error' : 'gold'}
       title={t('bills.amountOnDate', { amount, date: paymentDate })}
       subtitle={bill.number}
+      badge={isCancelled && { tone: 'error', label: t('bills.cancelled') }}
       onPress={onPress}
-    >
-      {isCancelled && (
-        <Row>
-          <Badge tone="error" label={t('bills.cancelled')} />
-        </Row>
-      )}
-    </ListRow>
+    />
   );
 };
 

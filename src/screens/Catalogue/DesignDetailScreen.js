@@ -12,6 +12,7 @@ import {
 } from '../../components/common';
 import { radii } from '../../constants';
 import { useGetDesignQuery } from '../../features/catalogue/catalogueApi';
+import { useLocale } from '../../hooks/useLocale';
 import { DesignCover } from './components/DesignCover';
 import { FavouriteButton } from './components/FavouriteButton';
 import { ImagePager } from './components/ImagePager';
@@ -25,7 +26,8 @@ const DETAIL_FIELDS = [
 ];
 
 const DesignDetails = ({ design }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   return (
     <Card>
       <Row spread>
@@ -39,7 +41,7 @@ const DesignDetails = ({ design }) => {
           <DetailRow
             key={field}
             label={t(label)}
-            value={formatValue(design[field], i18n.language)}
+            value={formatValue(design[field], locale)}
           />
         ),
       )}

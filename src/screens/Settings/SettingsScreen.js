@@ -1,11 +1,11 @@
 import { formatPhone } from '@ponthuli/domain/phone.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import appConfig from '../../../app.json';
 import { InvitationCards } from '../../components/cards/InvitationCards';
 import {
   AppText,
   Avatar,
+  Caption,
   Card,
   ListCard,
   ListRow,
@@ -13,7 +13,6 @@ import {
 } from '../../components/common';
 import { LanguageToggle } from '../../components/common/LanguageToggle';
 import { RoleSwitcherSheet } from '../../components/modals/RoleSwitcherSheet';
-import { colors } from '../../constants';
 import { useConfirm } from '../../context/ConfirmContext';
 import { useRevokeOtherTokensMutation } from '../../features/session/sessionApi';
 import {
@@ -23,6 +22,7 @@ import {
 } from '../../features/session/sessionHooks';
 import { useAction } from '../../hooks/useAction';
 import { showSuccess } from '../../utils/messages';
+import appConfig from '../../../app.json';
 
 export const SettingsScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -108,11 +108,7 @@ export const SettingsScreen = ({ navigation }) => {
           onPress={() => navigation.navigate('DeleteData')}
         />
       </ListCard>
-      <AppText
-        variant="caption"
-        color={colors.textSecondary}
-        align="center"
-      >{`${t('common.appName')} ${appConfig.expo.version}`}</AppText>
+      <Caption align="center">{`${t('common.appName')} ${appConfig.expo.version}`}</Caption>
       {isRoleSwitcherOpen && (
         <RoleSwitcherSheet onClose={() => setIsRoleSwitcherOpen(false)} />
       )}

@@ -1,6 +1,11 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, ListCard, ListRow, Screen } from '../../components/common';
+import {
+  ListCard,
+  ListRow,
+  Screen,
+  SectionHeading,
+} from '../../components/common';
 import { RoleSwitcherSheet } from '../../components/modals/RoleSwitcherSheet';
 import {
   usePermissions,
@@ -56,9 +61,9 @@ export const ShopMenuScreen = ({ navigation }) => {
     <Screen title={shopName} onTitlePress={() => setIsRoleSwitcherOpen(true)}>
       {Object.entries(MENU_SECTIONS).map(([section, items]) => (
         <Fragment key={section}>
-          <AppText role="heading" variant="heading">
+          <SectionHeading>
             {t(`settings.menuSections.${section}`)}
-          </AppText>
+          </SectionHeading>
           <ListCard>
             {items
               .filter(

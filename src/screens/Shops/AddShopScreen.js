@@ -2,8 +2,8 @@ import { shopCodeSchema } from '@ponthuli/domain/schemas/shops.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
   Button,
+  Caption,
   Card,
   ListCard,
   ListRow,
@@ -11,7 +11,6 @@ import {
   Screen,
 } from '../../components/common';
 import { FormScreen, TextField } from '../../components/forms';
-import { colors } from '../../constants';
 import {
   useAddShopToHomeMutation,
   useLazyGetShopByCodeQuery,
@@ -21,11 +20,7 @@ import { ShopScanner } from './components/ShopScanner';
 
 const PrivacyNote = () => {
   const { t } = useTranslation();
-  return (
-    <AppText variant="caption" color={colors.textSecondary} align="center">
-      {t('shops.add.privacy')}
-    </AppText>
-  );
+  return <Caption align="center">{t('shops.add.privacy')}</Caption>;
 };
 
 export const AddShopScreen = ({ navigation, route }) => {

@@ -7,10 +7,9 @@ import {
   Badge,
   Button,
   HeroCard,
-  Icon,
   ListCard,
-  ListRow,
   QueryScreen,
+  RadioRow,
   Row,
 } from '../../components/common';
 import { colors } from '../../constants';
@@ -22,13 +21,11 @@ import { useGetStaffShopsQuery } from '../../features/shops/shopsApi';
 const ShopRow = ({ shop, isActive, onPress }) => {
   const { t } = useTranslation();
   return (
-    <ListRow
-      role="radio"
-      aria-checked={isActive}
+    <RadioRow
+      isChecked={isActive}
       leading={<Avatar name={shop.name} imageUrl={shop.logoUrl} />}
       title={shop.name}
       subtitle={`${t(`terms.role.${shop.role}`)} · ${shop.code}`}
-      trailing={<Icon name={isActive ? 'radiobox-marked' : 'radiobox-blank'} />}
       onPress={onPress}
     >
       <Row gap="sm" wrap>
@@ -39,7 +36,7 @@ const ShopRow = ({ shop, isActive, onPress }) => {
           <Badge label={t('shops.myShops.archived')} tone="warning" />
         )}
       </Row>
-    </ListRow>
+    </RadioRow>
   );
 };
 

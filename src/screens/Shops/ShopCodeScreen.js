@@ -1,10 +1,10 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, IconButton, Row, Screen } from '../../components/common';
+import { ShareButtons } from '../../components/cards/ShareButtons';
+import { Card, Screen } from '../../components/common';
 import { useDocumentSharing } from '../../features/bills/useDocumentSharing';
 import { useStaffRole } from '../../features/session/sessionHooks';
-import { useAction } from '../../hooks/useAction';
 import { ShopCodePoster } from './components/ShopCodePoster';
 
 export const ShopCodeScreen = () => {
@@ -12,30 +12,17 @@ export const ShopCodeScreen = () => {
   const { shopName, shopCode } = useStaffRole();
   const { shareImage, shareImageToWhatsApp } = useDocumentSharing();
   const posterRef = useRef(null);
-  const [sharePoster, isSharing] = useAction(shareView =>
-    shareView(posterRef, `Ponthuli-${shopCode}`),
-  );
+  const baseName = `Ponthuli-${shopCode}`;
 
   return (
     <Screen
       title={t('settings.menu.ShopCode')}
       footer={
-        <Row gap="sm">
-          <IconButton
-            icon="share-variant"
-            variant="outline"
-            label={t('common.share')}
-            disabled={isSharing}
-            onPress={() => sharePoster(shareImage)}
-          />
-          <Button
-            fill
-            icon="whatsapp"
-            label={t('bills.shareToWhatsApp')}
-            isLoading={isSharing}
-            onPress={() => sharePoster(shareImageToWhatsApp)}
-          />
-        </Row>
+        <ShareButtons
+          shareLabel={t('common.share')}
+          onShare={() => shareImage(posterRef, baseName)}
+          onShareToWhatsApp={() => shareImageToWhatsApp(posterRef, baseName)}
+        />
       }
     >
       <Card style={styles.card}>

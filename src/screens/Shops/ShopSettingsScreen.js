@@ -1,7 +1,7 @@
 import { shopSchema } from '@ponthuli/domain/schemas/shops.js';
 import { formatShopPhone } from '@ponthuli/domain/shopPhone.js';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, QueryFallback, Screen } from '../../components/common';
+import { Card, QueryLoader, SectionHeading } from '../../components/common';
 import { FormScreen, SwitchField, TextField } from '../../components/forms';
 import { useGetShopQuery } from '../../features/savings/savingsApi';
 import { useStaffRole } from '../../features/session/sessionHooks';
@@ -57,9 +57,7 @@ const ShopSettingsForm = ({ shop, onSaved }) => {
           autoCorrect={false}
         />
       </Card>
-      <AppText role="heading" variant="heading">
-        {t('shops.settings.details')}
-      </AppText>
+      <SectionHeading>{t('shops.settings.details')}</SectionHeading>
       <ShopDetailFields />
     </FormScreen>
   );
@@ -69,11 +67,9 @@ export const ShopSettingsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const query = useGetShopQuery(useStaffRole().shopId);
 
-  return query.currentData ? (
-    <ShopSettingsForm shop={query.currentData} onSaved={navigation.goBack} />
-  ) : (
-    <Screen title={t('settings.menu.ShopSettings')}>
-      <QueryFallback query={query} />
-    </Screen>
+  return (
+    <QueryLoader query={query} title={t('settings.menu.ShopSettings')}>
+      {shop => <ShopSettingsForm shop={shop} onSaved={navigation.goBack} />}
+    </QueryLoader>
   );
 };

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import {
   AppText,
   Avatar,
+  Caption,
   Card,
   Column,
   DetailRow,
@@ -10,12 +11,6 @@ import {
   Row,
 } from '../../../components/common';
 import { colors, radii, spacing } from '../../../constants';
-
-const Caption = ({ children }) => (
-  <AppText variant="caption" color={colors.textSecondary} align="center">
-    {children}
-  </AppText>
-);
 
 /** content is the result of buildBillContent. */
 export const BillCard = ({ content }) => {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { AppText, Card, Column } from '../../../components/common';
+import { AppText, Caption, Card, Column } from '../../../components/common';
 import { colors, radii, spacing } from '../../../constants';
 import { cacheDesign } from '../../../features/catalogue/catalogueApi';
 import { ASPECT_RATIOS, summarizeDesign } from '../designDisplay';
@@ -42,15 +42,7 @@ export const DesignCard = ({ design, isBanner = false, showsShop = false }) => {
               {summary}
             </AppText>
           ) : null}
-          {showsShop && (
-            <AppText
-              variant="caption"
-              color={colors.textSecondary}
-              numberOfLines={2}
-            >
-              {design.shopName}
-            </AppText>
-          )}
+          {showsShop && <Caption numberOfLines={2}>{design.shopName}</Caption>}
         </Column>
       </Card>
       {/* Outside the card, because VoiceOver cannot focus a button inside a button. */}

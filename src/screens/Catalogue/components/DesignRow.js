@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, ListCard, ListRow, Row } from '../../../components/common';
-import { radii, spacing } from '../../../constants';
+import { ListCard, ListRow } from '../../../components/common';
+import { radii } from '../../../constants';
 import { getToday } from '../../../utils/today';
 import { ASPECT_RATIOS, summarizeDesign } from '../designDisplay';
 import { DesignCover } from './DesignCover';
@@ -37,22 +37,18 @@ export const DesignRow = ({ design }) => {
         }
         title={design.title}
         subtitle={summarizeDesign(design, t)}
+        badge={
+          offerStatus && {
+            tone: STATUS_TONES[offerStatus],
+            label: t(`catalogue.offerStatus.${offerStatus}`),
+          }
+        }
         onPress={() => navigation.navigate('DesignEditor', { design })}
-      >
-        {offerStatus && (
-          <Row style={styles.status}>
-            <Badge
-              tone={STATUS_TONES[offerStatus]}
-              label={t(`catalogue.offerStatus.${offerStatus}`)}
-            />
-          </Row>
-        )}
-      </ListRow>
+      />
     </ListCard>
   );
 };
 
 const styles = StyleSheet.create({
   cover: { width: 80, borderRadius: radii.control },
-  status: { marginTop: spacing.xs },
 });

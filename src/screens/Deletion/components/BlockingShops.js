@@ -9,6 +9,7 @@ import {
   ListCard,
   ListRow,
   Row,
+  SectionHeading,
 } from '../../../components/common';
 import { colors } from '../../../constants';
 import { setActiveShop } from '../../../features/session/sessionSlice';
@@ -28,9 +29,7 @@ export const BlockingShops = ({ shops }) => {
       <Card>
         <Row>
           <IconCircle name="store-alert-outline" tone="warning" />
-          <AppText role="heading" variant="heading">
-            {t('deletion.blockedTitle')}
-          </AppText>
+          <SectionHeading>{t('deletion.blockedTitle')}</SectionHeading>
         </Row>
         <AppText color={colors.textSecondary}>
           {t('deletion.blockedHelp')}

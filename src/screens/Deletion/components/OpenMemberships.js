@@ -1,31 +1,30 @@
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
+  Caption,
   Card,
   Column,
   DetailRow,
   Notice,
+  SectionHeading,
 } from '../../../components/common';
-import { colors } from '../../../constants';
 
 export const OpenMemberships = ({ memberships }) => {
   const { t } = useTranslation();
   return (
     <>
-      <AppText role="heading" variant="heading">
-        {t('deletion.openPassbooks')}
-      </AppText>
+      <SectionHeading>{t('deletion.openPassbooks')}</SectionHeading>
       <Notice tone="warning" message={t('deletion.openPassbooksWarning')} />
       {memberships.map(membership => (
         <Card key={membership.id}>
           <Column>
             <AppText variant="label">{membership.schemeName}</AppText>
-            <AppText variant="caption" color={colors.textSecondary}>
+            <Caption>
               {t('common.nameWithPassbook', {
                 name: membership.shopName,
                 passbookNumber: membership.passbookNumber,
               })}
-            </AppText>
+            </Caption>
           </Column>
           <Column gap="xs">
             <DetailRow

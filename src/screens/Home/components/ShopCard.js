@@ -9,15 +9,15 @@ import {
   AppText,
   Avatar,
   Button,
+  Caption,
   Card,
+  Chevron,
   Column,
   Divider,
-  Icon,
   Row,
   Touchable,
 } from '../../../components/common';
 import { PayNowButton } from '../../../components/pay/PayNowButton';
-import { colors } from '../../../constants';
 
 const MembershipSection = ({ membership, shop }) => {
   const navigation = useNavigation();
@@ -64,13 +64,9 @@ export const ShopCard = ({ shop }) => {
           <Avatar name={shop.name} imageUrl={shop.logoUrl} />
           <Column fill>
             <AppText variant="heading">{shop.name}</AppText>
-            {shop.address && (
-              <AppText variant="caption" color={colors.textSecondary}>
-                {shop.address}
-              </AppText>
-            )}
+            {shop.address && <Caption>{shop.address}</Caption>}
           </Column>
-          <Icon name="chevron-right" size={20} color={colors.textSecondary} />
+          <Chevron />
         </Row>
       </Touchable>
       <GoldRateStrip shop={shop} />

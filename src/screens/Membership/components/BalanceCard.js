@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { HeroFigure } from '../../../components/cards/HeroFigure';
 import { AppText, HeroCard, Row } from '../../../components/common';
 import { colors } from '../../../constants';
+import { useLocale } from '../../../hooks/useLocale';
 import { getToday } from '../../../utils/today';
 
 export const BalanceCard = ({ membership }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const {
     holderName,
     passbookNumber,
@@ -64,7 +66,7 @@ export const BalanceCard = ({ membership }) => {
         {!isClosed && (
           <HeroFigure
             label={t('savings.matures')}
-            value={formatDate(membership.maturityDate, i18n.language)}
+            value={formatDate(membership.maturityDate, locale)}
           />
         )}
       </Row>

@@ -1,20 +1,25 @@
 import { formatDateTime } from '@ponthuli/domain/format.js';
 import { useTranslation } from 'react-i18next';
-import { AppText, ListCard, ListRow } from '../../../components/common';
+import {
+  AppText,
+  ListCard,
+  ListRow,
+  SectionHeading,
+} from '../../../components/common';
+import { useLocale } from '../../../hooks/useLocale';
 
 export const CorrectionList = ({ corrections }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   return (
     <>
-      <AppText role="heading" variant="heading">
-        {t('savings.corrections')}
-      </AppText>
+      <SectionHeading>{t('savings.corrections')}</SectionHeading>
       <ListCard>
         {corrections.map(({ action, reason, createdAt }) => (
           <ListRow
             key={createdAt}
             title={t(`savings.correction.${action}`)}
-            subtitle={formatDateTime(createdAt, i18n.language)}
+            subtitle={formatDateTime(createdAt, locale)}
           >
             <AppText>{reason}</AppText>
           </ListRow>

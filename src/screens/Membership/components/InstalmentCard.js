@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { DueBadge } from '../../../components/cards/DueBadge';
 import {
   AppText,
+  Caption,
   Card,
   Icon,
   ProgressBar,
   Row,
 } from '../../../components/common';
 import { colors, radii, spacing } from '../../../constants';
+import { useLocale } from '../../../hooks/useLocale';
 import { getToday } from '../../../utils/today';
 
 const MARKER_STYLES = {
@@ -49,7 +51,8 @@ const getMarkerState = (membership, index, dueDate) => {
 };
 
 const InstalmentMarker = ({ instalmentNumber, dueDate, state }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const { icon, color, ...circleStyle } = MARKER_STYLES[state];
   return (
     <View
@@ -72,15 +75,9 @@ const InstalmentMarker = ({ instalmentNumber, dueDate, state }) => {
           </AppText>
         )}
       </View>
-      <AppText
-        variant="caption"
-        color={colors.textSecondary}
-        maxFontSizeMultiplier={1.2}
-        align="center"
-        style={styles.month}
-      >
-        {formatMonth(dueDate, i18n.language)}
-      </AppText>
+      <Caption maxFontSizeMultiplier={1.2} align="center" style={styles.month}>
+        {formatMonth(dueDate, locale)}
+      </Caption>
     </View>
   );
 };

@@ -6,16 +6,20 @@ import { StyleSheet } from 'react-native';
 import { PaymentStatusBadge } from '../../../components/cards/PaymentStatusBadge';
 import {
   AppText,
+  Caption,
   Column,
   ListCard,
   ListRow,
   Row,
+  SectionHeading,
   Touchable,
 } from '../../../components/common';
 import { colors, spacing } from '../../../constants';
+import { useLocale } from '../../../hooks/useLocale';
 
 const PaymentRow = ({ payment, onPress }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const { amount, grams, rateAtPayment, paymentDate, mode, status } = payment;
   const reason = {
     rejected: payment.rejectReason,
@@ -28,15 +32,12 @@ const PaymentRow = ({ payment, onPress }) => {
           <Row gap="xs" wrap style={styles.amountLine}>
             <AppText weight="bold">{formatRupees(amount)}</AppText>
             {grams !== null && (
-              <AppText variant="caption" color={colors.textSecondary}>
+              <Caption>
                 {t('savings.gramsAtRate', { grams, rate: rateAtPayment })}
-              </AppText>
+              </Caption>
             )}
           </Row>
-          <AppText
-            variant="caption"
-            color={colors.textSecondary}
-          >{`${formatDate(paymentDate, i18n.language)} · ${t(`terms.paymentMode.${mode}`)}`}</AppText>
+          <Caption>{`${formatDate(paymentDate, locale)} · ${t(`terms.paymentMode.${mode}`)}`}</Caption>
         </Column>
         <PaymentStatusBadge payment={payment} />
       </Row>
@@ -71,9 +72,7 @@ export const PaymentHistory = ({ membership, isStaffView }) => {
 
   return (
     <>
-      <AppText role="heading" variant="heading">
-        {t('savings.payments')}
-      </AppText>
+      <SectionHeading>{t('savings.payments')}</SectionHeading>
       <ListCard>
         {payments.map(payment => (
           <PaymentRow

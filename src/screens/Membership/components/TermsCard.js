@@ -5,10 +5,17 @@ import { formatPhone } from '@ponthuli/domain/phone.js';
 import { FUNDED_STATUSES } from '@ponthuli/domain/schedule.js';
 import { useTranslation } from 'react-i18next';
 import { describeInstalment } from '../../../components/cards/DueBadge';
-import { AppText, Card, DetailRow, Notice } from '../../../components/common';
+import {
+  Card,
+  DetailRow,
+  Notice,
+  SectionHeading,
+} from '../../../components/common';
+import { useLocale } from '../../../hooks/useLocale';
 
 export const TermsCard = ({ membership, isStaffView }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const {
     shop,
     holderName,
@@ -27,9 +34,7 @@ export const TermsCard = ({ membership, isStaffView }) => {
 
   return (
     <>
-      <AppText role="heading" variant="heading">
-        {t('savings.details')}
-      </AppText>
+      <SectionHeading>{t('savings.details')}</SectionHeading>
       <Card>
         {!isStaffView && (
           <DetailRow label={t('savings.shop')} value={shop.name} />
@@ -55,7 +60,7 @@ export const TermsCard = ({ membership, isStaffView }) => {
         {startDate && (
           <DetailRow
             label={t('savings.started')}
-            value={formatDate(startDate, i18n.language)}
+            value={formatDate(startDate, locale)}
           />
         )}
         {dueDay && (

@@ -6,9 +6,8 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/common';
+import { SectionHeading } from '../../../components/common';
 import { FormScreen, SelectField, TextField } from '../../../components/forms';
-import { useConfirm } from '../../../context/ConfirmContext';
 import { useSendBroadcastMutation } from '../../../features/notifications/notificationsApi';
 import { useStaffRole } from '../../../features/session/sessionHooks';
 import { useApiForm } from '../../../hooks/useApiForm';
@@ -26,7 +25,6 @@ const getRecipientCount = ({ recipientCount, schemes }, schemeId) =>
 export const BroadcastForm = ({ audiencesQuery, onSent }) => {
   const { t } = useTranslation();
   const { shopId, shopName } = useStaffRole();
-  const confirmAction = useConfirm();
   const [sendBroadcast] = useSendBroadcastMutation();
   // Makes a retry after a timeout safe.
   const [idempotencyKey] = useState(() => randomUUID());
@@ -34,21 +32,18 @@ export const BroadcastForm = ({ audiencesQuery, onSent }) => {
   const form = useApiForm({
     schema: broadcastSchema,
     defaultValues: { shopId, schemeId: ALL_CUSTOMERS, title: '', body: '' },
-    onSubmit: async values => {
+    getConfirmation: async values => {
       const audiences = await audiencesQuery.refetch().unwrap();
-      const isConfirmed = await confirmAction({
+      return {
         icon: 'bullhorn-outline',
         title: t('broadcasts.confirmTitle', {
           count: getRecipientCount(audiences, values.schemeId),
         }),
         message: t('broadcasts.confirmMessage'),
         confirmLabel: t('broadcasts.confirm'),
-      });
-      if (!isConfirmed) {
-        // Marks the submission as unsuccessful, which keeps the discard guard active.
-        form.setError('root', { type: 'cancelled' });
-        return;
-      }
+      };
+    },
+    onSubmit: async values => {
       const request = sendBroadcast({ ...values, idempotencyKey });
       const { recipientCount } = await request.unwrap();
       showSuccess(t('broadcasts.sent', { count: recipientCount }));
@@ -106,9 +101,7 @@ export const BroadcastForm = ({ audiencesQuery, onSent }) => {
         maxLength={MAX_BROADCAST_BODY_LENGTH}
         multiline
       />
-      <AppText role="heading" variant="heading">
-        {t('broadcasts.preview')}
-      </AppText>
+      <SectionHeading>{t('broadcasts.preview')}</SectionHeading>
       <NotificationCard notification={preview} />
     </FormScreen>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   AppText,
+  Caption,
   Card,
   Column,
   IconCircle,
@@ -48,9 +49,7 @@ export const NotificationCard = ({ notification, onPress }) => {
           <AppText variant="caption" weight="semiBold" color={colors.tealLight}>
             {shopName}
           </AppText>
-          <AppText variant="caption" color={colors.textSecondary}>
-            {time}
-          </AppText>
+          <Caption>{time}</Caption>
         </Row>
       </Column>
     </Card>

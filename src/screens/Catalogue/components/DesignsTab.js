@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { PagedList } from '../../../components/common';
+import { GoldRateCard } from '../../../components/cards/GoldRateCard';
+import { PagedList, Screen } from '../../../components/common';
 import { useGetDesignsInfiniteQuery } from '../../../features/catalogue/catalogueApi';
 import { KIND_ICONS } from '../designDisplay';
 import { DesignCard } from './DesignCard';
@@ -8,7 +9,7 @@ import { DesignGrid } from './DesignGrid';
 const renderBanner = ({ item }) => <DesignCard design={item} isBanner />;
 
 /** A shop's new arrivals or current offers, as customers see them. */
-export const ShopDesignList = ({ shopId, kind, header }) => {
+export const DesignsTab = ({ shop: { id: shopId, goldRate }, kind }) => {
   const { t } = useTranslation();
   const query = useGetDesignsInfiniteQuery({ shopId, kind });
   const emptyState = {
@@ -22,11 +23,16 @@ export const ShopDesignList = ({ shopId, kind, header }) => {
       onPress: query.refetch,
     },
   };
+  const header = <GoldRateCard shopId={shopId} goldRate={goldRate} />;
   const listProps = { query, header, emptyState };
 
-  return kind === 'offer' ? (
-    <PagedList renderItem={renderBanner} {...listProps} />
-  ) : (
-    <DesignGrid {...listProps} />
+  return (
+    <Screen query={query} isScrollable={false}>
+      {kind === 'offer' ? (
+        <PagedList renderItem={renderBanner} {...listProps} />
+      ) : (
+        <DesignGrid {...listProps} />
+      )}
+    </Screen>
   );
 };
