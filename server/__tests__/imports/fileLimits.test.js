@@ -37,6 +37,11 @@ test('30,000 rows are imported', async () => {
 });
 
 test.each([
+  [
+    '500,001 cells',
+    () =>
+      buildArchive('xl/worksheets/sheet1.xml', '<c r="A1"/>'.repeat(500001)),
+  ],
   ['30,001 rows', () => generateCsv(30001)],
   ['more than 10 MB', () => Buffer.alloc(10 * MEGABYTE + 1, 'a')],
   ['40,000 workbook rows', () => buildWorkbook(Array(40000).fill([1]))],

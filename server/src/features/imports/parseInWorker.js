@@ -4,7 +4,7 @@ import { ApiError } from '../../ApiError.js';
 
 const WORKER_URL = new URL('./parser/worker.js', import.meta.url);
 const RESOURCE_LIMITS = {
-  maxOldGenerationSizeMb: 256,
+  maxOldGenerationSizeMb: 288,
   maxYoungGenerationSizeMb: 24,
 };
 const PARSE_TIMEOUT_MS = 60000;

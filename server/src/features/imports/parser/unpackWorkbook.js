@@ -3,6 +3,7 @@ import JSZip from 'jszip';
 import { assertWithinLimit, MAX_SHEET_ROWS } from './importLimits.js';
 
 const MAX_EXPANDED_BYTES = 32 * 1024 * 1024;
+const MAX_CELL_COUNT = 500000;
 // exceljs throws on the charts, comments and tables of some programs, so it gets only these parts.
 const CELL_PARTS =
   /xl\/(workbook|styles|sharedStrings|worksheets\/[^/]+)\.xml$|workbook\.xml\.rels$/;
@@ -23,6 +24,7 @@ export const unpackWorkbook = async bytes => {
   const archive = await JSZip.loadAsync(bytes);
   const cellArchive = new JSZip();
   let expandedBytes = 0;
+  let cellCount = 0;
   let isDate1904 = false;
   let hasUncalculatedFormulas = false;
 
@@ -41,6 +43,8 @@ export const unpackWorkbook = async bytes => {
     }
     if (entry.name.includes('xl/worksheets/')) {
       assertWithinLimit('Row count', countFilledRows(xml), MAX_SHEET_ROWS);
+      cellCount += xml.match(/<c[ >]/g)?.length ?? 0;
+      assertWithinLimit('Cell count', cellCount, MAX_CELL_COUNT);
       hasUncalculatedFormulas ||= UNCALCULATED_FORMULA.test(xml);
     }
   }
