@@ -55,10 +55,10 @@ export default [
   {
     name: 'customers-add',
     role: 'owner',
-    openScreen: ({ navigateTo }) => navigateTo('CustomerEditor'),
+    openScreen: ({ navigateTo }) => navigateTo('AddCustomer'),
   },
   createCustomerScene('customers-detail', 'Customer'),
-  createCustomerScene('customers-edit', 'CustomerEditor'),
+  createCustomerScene('customers-edit', 'EditCustomer'),
   createCustomerScene('customers-enrol', 'Enrol'),
   {
     name: 'customers-dues-today',

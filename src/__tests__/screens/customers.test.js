@@ -89,6 +89,26 @@ describe('the customer list', () => {
     ).toBeOnTheScreen();
   });
 
+  test.each([
+    ['+91 98400 12345', 'Mobile number', '9840012345'],
+    ['Zubin', 'Name', 'Zubin'],
+    ['2345', 'Mobile number', ''],
+    ['A-12', 'Name', ''],
+  ])(
+    'after a search for "%s", a new customer\'s %s is "%s"',
+    async (search, label, expectedValue) => {
+      await openList();
+      await fillField('Search', search);
+      await screen.findByText('Nobody found');
+
+      await pressButton('Add customer');
+
+      expect(await screen.findByLabelText(label)).toHaveDisplayValue(
+        expectedValue,
+      );
+    },
+  );
+
   test('rejects an invalid mobile number', async () => {
     await addCustomer('12345', 'Uma');
 

@@ -3,7 +3,11 @@ import { Linking } from 'react-native';
 import responses, {
   MEMBERSHIP_LIST_ITEM,
 } from '../../../dev/fakes/responses/customers';
-import { pressButton, waitForRequest } from '../support/interactions';
+import {
+  pressButton,
+  pressDialogButton,
+  waitForRequest,
+} from '../support/interactions';
 import { getCurrentRoute, renderApp } from '../support/renderApp';
 
 const OVERDUE_MEMBERSHIP = {
@@ -16,15 +20,16 @@ const RECORD_PAYMENT_ROUTE = {
   params: { membershipId: MEMBERSHIP_LIST_ITEM.id },
 };
 
-const openList = (items, route = 'MembershipList') =>
+const openList = (items, options) =>
   renderApp({
     role: 'collector',
     responses: {
       ...responses,
       'GET /memberships': { items, nextCursor: null },
     },
-    route,
+    route: 'MembershipList',
     params: { dueStatus: 'overdue' },
+    ...options,
   });
 
 const openReminder = async fields => {
@@ -113,7 +118,7 @@ test('an empty list leads to the Customers tab', async () => {
 });
 
 test('picking a membership opens Record payment', async () => {
-  await openList([OVERDUE_MEMBERSHIP], 'PickMembership');
+  await openList([OVERDUE_MEMBERSHIP], { route: 'PickMembership' });
 
   await pressButton('Meena');
 
@@ -123,10 +128,73 @@ test('picking a membership opens Record payment', async () => {
 test('picking a membership with nothing payable opens the membership', async () => {
   await openList(
     [{ ...MEMBERSHIP_LIST_ITEM, instalmentsPending: 10, nextDueDate: null }],
-    'PickMembership',
+    { route: 'PickMembership' },
   );
 
   await pressButton('Meena');
 
   expect(getCurrentRoute().name).toBe('Membership');
+});
+
+describe('a matured passbook', () => {
+  const openMaturedList = role =>
+    openList(
+      [
+        {
+          ...MEMBERSHIP_LIST_ITEM,
+          status: 'completed',
+          instalmentsPaid: 11,
+          nextDueDate: null,
+        },
+      ],
+      { role, params: { dueStatus: 'matured' } },
+    );
+
+  test('opens its settlement from the row', async () => {
+    await openMaturedList('owner');
+
+    await pressButton('Settle');
+
+    expect(getCurrentRoute().name).toBe('CloseMembership');
+  });
+
+  test('has no "Settle" for a collector', async () => {
+    await openMaturedList('collector');
+
+    await screen.findByText('11/11');
+    expect(screen.queryByText('Settle')).toBeNull();
+  });
+});
+
+describe('a join request', () => {
+  const openRequestList = role =>
+    openList(
+      [
+        {
+          ...MEMBERSHIP_LIST_ITEM,
+          status: 'pending',
+          startDate: null,
+          nextDueDate: null,
+        },
+      ],
+      { role, params: { status: 'pending' } },
+    );
+
+  test('is approved from its row', async () => {
+    await openRequestList('manager');
+
+    await pressButton('Approve');
+    await pressDialogButton('Approve');
+
+    expect(
+      await screen.findByText("Meena's passbook is open"),
+    ).toBeOnTheScreen();
+  });
+
+  test('has no "Approve" for a collector', async () => {
+    await openRequestList('collector');
+
+    await screen.findByText('Meena');
+    expect(screen.queryByText('Approve')).toBeNull();
+  });
 });

@@ -59,7 +59,7 @@ export const TransferMembershipScreen = ({ navigation, route }) => {
           icon="plus"
           requiresNetwork
           label={t('customers.add')}
-          onPress={() => navigation.navigate('CustomerEditor')}
+          onPress={() => navigation.navigate('AddCustomer', { search })}
         />
       }
     >

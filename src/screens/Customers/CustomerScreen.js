@@ -12,8 +12,8 @@ import {
   useStaffRole,
 } from '../../features/session/sessionHooks';
 import { CustomerProfile } from './components/CustomerProfile';
+import { MembershipActions } from './components/MembershipActions';
 import { MembershipCard } from './components/MembershipCard';
-import { RecordPaymentButton } from './components/RecordPaymentButton';
 
 export const CustomerScreen = ({ navigation, route }) => {
   const { customerId } = route.params;
@@ -48,9 +48,7 @@ export const CustomerScreen = ({ navigation, route }) => {
             icon="pencil-outline"
             variant="header"
             label={t('customers.edit')}
-            onPress={() =>
-              navigation.navigate('CustomerEditor', { customerId })
-            }
+            onPress={() => navigation.navigate('EditCustomer', { customerId })}
           />
         )
       }
@@ -76,7 +74,7 @@ export const CustomerScreen = ({ navigation, route }) => {
               membership={membership}
               isHolderFirst={false}
             >
-              <RecordPaymentButton membership={membership} />
+              <MembershipActions membership={membership} />
             </MembershipCard>
           ))}
         </>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CustomerRow } from '../../components/cards/CustomerRow';
 import { Button, Screen } from '../../components/common';
 import { SearchableList } from '../../components/common/SearchableList';
+import { useAddCustomerAction } from '../../features/customers/customerActions';
 import { useGetCustomersInfiniteQuery } from '../../features/customers/customersApi';
 import {
   usePermissions,
@@ -15,6 +16,7 @@ export const CustomersScreen = ({ navigation }) => {
   const isPermitted = usePermissions();
   const [search, setSearch] = useState();
   const query = useGetCustomersInfiniteQuery({ shopId, search });
+  const addCustomerAction = useAddCustomerAction(search);
 
   const renderCustomer = useCallback(
     ({ item }) => (
@@ -33,18 +35,7 @@ export const CustomersScreen = ({ navigation }) => {
       query={query}
       isScrollable={false}
       footer={
-        isPermitted('customer:write') && (
-          <Button
-            icon="plus"
-            requiresNetwork
-            label={t('customers.add')}
-            onPress={() =>
-              navigation.navigate('CustomerEditor', {
-                shouldOpenCustomer: true,
-              })
-            }
-          />
-        )
+        isPermitted('customer:write') && <Button {...addCustomerAction} />
       }
     >
       <SearchableList

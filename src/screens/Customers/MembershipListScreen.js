@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common';
 import { SearchableList } from '../../components/common/SearchableList';
+import { useViewCustomersAction } from '../../features/customers/customerActions';
 import { useGetMembershipsInfiniteQuery } from '../../features/memberships/membershipsApi';
 import { useStaffRole } from '../../features/session/sessionHooks';
 import { DueCard } from './components/DueCard';
+import { MembershipActions } from './components/MembershipActions';
 import { MembershipCard } from './components/MembershipCard';
 
 const LIST_ICONS = {
@@ -12,17 +14,22 @@ const LIST_ICONS = {
   overdue: 'check-circle-outline',
   matured: 'ring',
   joinRequests: 'account-clock-outline',
-  passbooks: 'book-open-outline',
 };
 
 const renderDueCard = ({ item }) => <DueCard membership={item} />;
 
-const renderMembershipCard = ({ item }) => <MembershipCard membership={item} />;
+const renderJoinRequest = ({ item }) => (
+  <MembershipCard membership={item}>
+    <MembershipActions membership={item} />
+  </MembershipCard>
+);
 
-export const MembershipListScreen = ({ navigation, route }) => {
-  const { dueStatus, status } = route.params ?? {};
+/** route.params is { dueStatus }, or { status: 'pending' } for the join requests. */
+export const MembershipListScreen = ({ route }) => {
+  const { dueStatus, status } = route.params;
   const { t } = useTranslation();
   const { shopId } = useStaffRole();
+  const viewCustomersAction = useViewCustomersAction();
   const [search, setSearch] = useState();
   const query = useGetMembershipsInfiniteQuery({
     shopId,
@@ -30,8 +37,7 @@ export const MembershipListScreen = ({ navigation, route }) => {
     status,
     search,
   });
-  const listName =
-    dueStatus ?? (status === 'pending' ? 'joinRequests' : 'passbooks');
+  const listName = dueStatus ?? 'joinRequests';
 
   return (
     <Screen
@@ -43,15 +49,12 @@ export const MembershipListScreen = ({ navigation, route }) => {
         query={query}
         search={search}
         onSearch={setSearch}
-        renderItem={dueStatus ? renderDueCard : renderMembershipCard}
+        renderItem={dueStatus ? renderDueCard : renderJoinRequest}
         emptyState={{
           icon: LIST_ICONS[listName],
           title: t(`dues.${listName}.empty`),
           message: t(`dues.${listName}.emptyHelp`),
-          action: {
-            label: t('dues.viewCustomers'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'CustomersTab' }),
-          },
+          action: viewCustomersAction,
         }}
       />
     </Screen>

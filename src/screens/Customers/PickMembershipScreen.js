@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common';
 import { SearchableList } from '../../components/common/SearchableList';
+import { useViewCustomersAction } from '../../features/customers/customerActions';
 import { useGetMembershipsInfiniteQuery } from '../../features/memberships/membershipsApi';
 import { useStaffRole } from '../../features/session/sessionHooks';
 import { MembershipCard } from './components/MembershipCard';
@@ -14,6 +15,7 @@ const getNextRoute = membership =>
 export const PickMembershipScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { shopId } = useStaffRole();
+  const viewCustomersAction = useViewCustomersAction();
   const [search, setSearch] = useState();
   const query = useGetMembershipsInfiniteQuery({
     shopId,
@@ -39,15 +41,13 @@ export const PickMembershipScreen = ({ navigation }) => {
         query={query}
         search={search}
         onSearch={setSearch}
+        isSearchFocused
         renderItem={renderMembership}
         emptyState={{
           icon: 'book-open-outline',
           title: t('dues.noActivePassbooks'),
-          message: t('dues.passbooks.emptyHelp'),
-          action: {
-            label: t('dues.viewCustomers'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'CustomersTab' }),
-          },
+          message: t('dues.noActivePassbooksHelp'),
+          action: viewCustomersAction,
         }}
       />
     </Screen>

@@ -1,12 +1,14 @@
-import { CustomerEditorScreen } from './CustomerEditorScreen';
+import { AddCustomerScreen } from './AddCustomerScreen';
 import { CustomerScreen } from './CustomerScreen';
+import { EditCustomerScreen } from './EditCustomerScreen';
 import { EnrolScreen } from './EnrolScreen';
 import { MembershipListScreen } from './MembershipListScreen';
 import { PickMembershipScreen } from './PickMembershipScreen';
 
 export const customerScreens = {
+  AddCustomer: AddCustomerScreen,
   Customer: CustomerScreen,
-  CustomerEditor: CustomerEditorScreen,
+  EditCustomer: EditCustomerScreen,
   Enrol: EnrolScreen,
   MembershipList: MembershipListScreen,
   PickMembership: PickMembershipScreen,

@@ -9,6 +9,7 @@ import {
   QueryScreen,
 } from '../../components/common';
 import { RoleSwitcherSheet } from '../../components/modals/RoleSwitcherSheet';
+import { useAddCustomerAction } from '../../features/customers/customerActions';
 import { useGetDashboardQuery } from '../../features/dashboard/dashboardApi';
 import { useRecordPaymentAction } from '../../features/payments/useRecordPaymentAction';
 import {
@@ -27,12 +28,20 @@ export const DashboardScreen = ({ navigation }) => {
   const isPermitted = usePermissions();
   const query = useGetDashboardQuery({ shopId });
   const recordPaymentAction = useRecordPaymentAction();
+  const addCustomerAction = useAddCustomerAction();
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
 
   const openRateEditor = () => navigation.navigate('GoldRateEditor');
 
-  const renderFooter = ({ hasCustomers }) =>
-    hasCustomers && <Button {...recordPaymentAction} />;
+  const renderFooter = ({ hasCustomers, hasSchemes }) => {
+    if (hasCustomers) {
+      return <Button {...recordPaymentAction} />;
+    }
+    return (
+      hasSchemes &&
+      isPermitted('customer:write') && <Button {...addCustomerAction} />
+    );
+  };
 
   return (
     <>

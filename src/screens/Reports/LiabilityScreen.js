@@ -7,6 +7,7 @@ import {
   Notice,
   QueryScreen,
 } from '../../components/common';
+import { useViewCustomersAction } from '../../features/customers/customerActions';
 import { useGetLiabilityQuery } from '../../features/reports/reportsApi';
 import { useStaffRole } from '../../features/session/sessionHooks';
 import { LiabilityRow } from './components/LiabilityRow';
@@ -55,9 +56,10 @@ const LiabilityReport = ({ report }) => {
   );
 };
 
-export const LiabilityScreen = ({ navigation }) => {
+export const LiabilityScreen = () => {
   const { t } = useTranslation();
   const { shopId } = useStaffRole();
+  const viewCustomersAction = useViewCustomersAction();
   const query = useGetLiabilityQuery({ shopId });
 
   return (
@@ -70,11 +72,7 @@ export const LiabilityScreen = ({ navigation }) => {
             icon="scale-balance"
             title={t('reports.liability.empty')}
             message={t('reports.liability.emptyHelp')}
-            action={{
-              label: t('reports.liability.openCustomers'),
-              onPress: () =>
-                navigation.popTo('Tabs', { screen: 'CustomersTab' }),
-            }}
+            action={viewCustomersAction}
           />
         )
       }

@@ -2,8 +2,8 @@ import { Row } from '../../../components/common';
 import { buildReminderMessage } from '../../../features/memberships/buildReminderMessage';
 import { useStaffRole } from '../../../features/session/sessionHooks';
 import { ContactButtons } from './ContactButtons';
+import { MembershipActions } from './MembershipActions';
 import { MembershipCard } from './MembershipCard';
-import { RecordPaymentButton } from './RecordPaymentButton';
 
 /** A due, overdue or matured item of GET /memberships. customerPhone is null after erasure. */
 export const DueCard = ({ membership }) => {
@@ -18,7 +18,7 @@ export const DueCard = ({ membership }) => {
             buildMessage={() => buildReminderMessage(membership, shopName)}
           />
         )}
-        <RecordPaymentButton membership={membership} />
+        <MembershipActions membership={membership} />
       </Row>
     </MembershipCard>
   );

@@ -13,6 +13,7 @@ import {
   useApproveMembershipMutation,
   useRejectMembershipMutation,
 } from '../../../features/memberships/membershipsApi';
+import { showSuccess } from '../../../utils/messages';
 import { getToday } from '../../../utils/today';
 
 const ApproveDialog = ({
@@ -21,6 +22,12 @@ const ApproveDialog = ({
 }) => {
   const { t } = useTranslation();
   const [approveMembership] = useApproveMembershipMutation();
+
+  const submitApproval = async ({ dueDay }) => {
+    await approveMembership({ membershipId: id, dueDay }).unwrap();
+    showSuccess(t('customers.approved', { holderName }));
+  };
+
   return (
     <FormDialog
       icon="account-check-outline"
@@ -29,9 +36,7 @@ const ApproveDialog = ({
       confirmLabel={t('customers.approve')}
       schema={approveMembershipSchema}
       defaultValues={{ dueDay: getDefaultDueDay(getToday()) }}
-      onSubmit={({ dueDay }) =>
-        approveMembership({ membershipId: id, dueDay }).unwrap()
-      }
+      onSubmit={submitApproval}
       onClose={onClose}
     >
       <DueDayField />
@@ -42,6 +47,12 @@ const ApproveDialog = ({
 const RejectDialog = ({ membership, onClose }) => {
   const { t } = useTranslation();
   const [rejectMembership] = useRejectMembershipMutation();
+
+  const submitRejection = async ({ reason }) => {
+    await rejectMembership({ membershipId: membership.id, reason }).unwrap();
+    showSuccess(t('customers.rejected'));
+  };
+
   return (
     <FormDialog
       isDestructive
@@ -51,9 +62,7 @@ const RejectDialog = ({ membership, onClose }) => {
       confirmLabel={t('customers.reject')}
       schema={rejectMembershipSchema}
       defaultValues={{ reason: '' }}
-      onSubmit={({ reason }) =>
-        rejectMembership({ membershipId: membership.id, reason }).unwrap()
-      }
+      onSubmit={submitRejection}
       onClose={onClose}
     >
       <TextField

@@ -1,7 +1,8 @@
 import { ASSIGNABLE_ROLES } from '@ponthuli/domain/schemas/staff.js';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Icon, ListCard, ListRow } from '../../../components/common';
+import { ListCard } from '../../../components/common';
+import { RadioRow } from '../../../components/common/RadioRow';
 import { Field } from '../../../components/forms';
 
 export const RoleField = () => {
@@ -11,19 +12,11 @@ export const RoleField = () => {
     <Field label={t('staff.role')}>
       <ListCard>
         {ASSIGNABLE_ROLES.map(role => (
-          <ListRow
+          <RadioRow
             key={role}
-            role="radio"
-            aria-checked={role === field.value}
+            isSelected={role === field.value}
             title={t(`terms.role.${role}`)}
             subtitle={t(`staff.roleHelp.${role}`)}
-            trailing={
-              <Icon
-                name={
-                  role === field.value ? 'radiobox-marked' : 'radiobox-blank'
-                }
-              />
-            }
             onPress={() => field.onChange(role)}
           />
         ))}
