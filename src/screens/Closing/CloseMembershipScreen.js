@@ -7,8 +7,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PassbookCard } from '../../components/cards/PassbookCard';
-import { Button, Notice, SegmentedControl } from '../../components/common';
-import { QueryLoader } from '../../components/common/QueryLoader';
+import {
+  Button,
+  Notice,
+  QueryLoader,
+  SegmentedControl,
+} from '../../components/common';
 import { AmountField, FormScreen, TextField } from '../../components/forms';
 import { useCloseMembershipMutation } from '../../features/closing/closingApi';
 import { useGetMembershipQuery } from '../../features/savings/savingsApi';

@@ -1,6 +1,6 @@
 import { editMembershipSchema } from '@ponthuli/domain/schemas/corrections.js';
 import { useTranslation } from 'react-i18next';
-import { QueryLoader } from '../../components/common/QueryLoader';
+import { QueryLoader } from '../../components/common';
 import {
   DueDayField,
   HolderFields,

@@ -1,6 +1,6 @@
 import { openingBalanceSchema } from '@ponthuli/domain/schemas/corrections.js';
 import { useTranslation } from 'react-i18next';
-import { QueryLoader } from '../../components/common/QueryLoader';
+import { QueryLoader } from '../../components/common';
 import { AmountField, NumberField } from '../../components/forms';
 import { useCorrectOpeningBalanceMutation } from '../../features/closing/closingApi';
 import { useGetMembershipQuery } from '../../features/savings/savingsApi';

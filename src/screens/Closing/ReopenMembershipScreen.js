@@ -1,6 +1,6 @@
 import { reasonInputSchema } from '@ponthuli/domain/schemas/fields.js';
 import { useTranslation } from 'react-i18next';
-import { QueryLoader } from '../../components/common/QueryLoader';
+import { QueryLoader } from '../../components/common';
 import { useReopenMembershipMutation } from '../../features/closing/closingApi';
 import { useGetMembershipQuery } from '../../features/savings/savingsApi';
 import { CorrectionForm, ReasonField } from './components/CorrectionForm';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
   Button,
   EmptyState,
   IconButton,
   QueryScreen,
+  SectionHeading,
 } from '../../components/common';
 import { useGetCustomerQuery } from '../../features/customers/customersApi';
 import {
@@ -58,9 +58,7 @@ export const CustomerScreen = ({ navigation, route }) => {
         <>
           <CustomerProfile customer={customer} />
           {customer.memberships.length > 0 ? (
-            <AppText role="heading" variant="heading">
-              {t('customers.passbooks')}
-            </AppText>
+            <SectionHeading>{t('customers.passbooks')}</SectionHeading>
           ) : (
             <EmptyState
               icon="book-open-outline"

@@ -1,8 +1,7 @@
 import { editCustomerSchema } from '@ponthuli/domain/schemas/customers.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/common';
-import { QueryLoader } from '../../components/common/QueryLoader';
+import { Notice, QueryLoader } from '../../components/common';
 import { FormScreen } from '../../components/forms';
 import {
   useGetCustomerQuery,

@@ -67,6 +67,10 @@ const EnrolForm = ({ schemes, customerId, holderName }) => {
       )}
       <HolderFields />
       <DueDayField />
+      <Notice
+        icon="calendar-today"
+        message={t('customers.firstInstalmentToday')}
+      />
     </FormScreen>
   );
 };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Notice, QueryFallback, Screen } from '../../components/common';
+import { Card, Notice, QueryLoader } from '../../components/common';
 import {
   AmountField,
   DateInput,
@@ -30,14 +30,7 @@ export const GoldRateEditorScreen = ({ navigation, route }) => {
     },
   });
 
-  if (!query.currentData) {
-    return (
-      <Screen title={t('goldRates.title')}>
-        <QueryFallback query={query} />
-      </Screen>
-    );
-  }
-  return (
+  const renderForm = () => (
     <FormScreen
       form={form}
       title={t('goldRates.title')}
@@ -71,12 +64,16 @@ export const GoldRateEditorScreen = ({ navigation, route }) => {
             currentRate.date === date
               ? 'goldRates.correctionNotice'
               : 'goldRates.prefillNotice',
-            {
-              date: currentRate.date,
-            },
+            { date: currentRate.date },
           )}
         />
       )}
     </FormScreen>
+  );
+
+  return (
+    <QueryLoader query={query} title={t('goldRates.title')}>
+      {renderForm}
+    </QueryLoader>
   );
 };

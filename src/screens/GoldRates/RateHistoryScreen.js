@@ -4,11 +4,11 @@ import {
 } from '@ponthuli/domain/goldRate.js';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
   Button,
   EmptyState,
   ListCard,
   QueryScreen,
+  SectionHeading,
 } from '../../components/common';
 import { useGetGoldRatesQuery } from '../../features/goldRates/goldRatesApi';
 import {
@@ -27,9 +27,7 @@ const RateHistory = ({ goldRates, onEditDate }) => {
     <>
       <LatestRateCard goldRate={goldRates[0]} />
       {dailyRates.length > 1 && <RateChartCard dailyRates={dailyRates} />}
-      <AppText role="heading" variant="heading">
-        {t('goldRates.dayByDay')}
-      </AppText>
+      <SectionHeading>{t('goldRates.dayByDay')}</SectionHeading>
       <ListCard>
         {dailyRates.map(dailyRate => (
           <DailyRateRow

@@ -26,6 +26,7 @@ import {
 import { useGetPaymentQuery } from '../../features/payments/paymentsApi';
 import { useCanVerify } from '../../features/payments/verificationHooks';
 import { usePermissions } from '../../features/session/sessionHooks';
+import { useLocale } from '../../hooks/useLocale';
 import {
   BilledPaymentActions,
   PendingPaymentActions,
@@ -70,7 +71,8 @@ const listDetails = (t, payment, locale) => {
 };
 
 export const PaymentDetailScreen = ({ navigation, route }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const isPermitted = usePermissions();
   const canVerify = useCanVerify();
   const query = useGetPaymentQuery(route.params.paymentId);
@@ -133,7 +135,7 @@ export const PaymentDetailScreen = ({ navigation, route }) => {
           />
         ))}
         <Card>
-          {listDetails(t, payment, i18n.language).map(detail => (
+          {listDetails(t, payment, locale).map(detail => (
             <DetailRow key={detail.label} {...detail} />
           ))}
         </Card>

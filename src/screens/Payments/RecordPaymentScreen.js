@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { QueryLoader } from '../../components/common/QueryLoader';
+import { QueryLoader } from '../../components/common';
 import { useGetMembershipQuery } from '../../features/savings/savingsApi';
 import { RecordPaymentForm } from './components/RecordPaymentForm';
 

@@ -1,27 +1,27 @@
 import { formatMonthYear } from '@ponthuli/domain/format.js';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
   EmptyState,
   ListCard,
   Notice,
   QueryScreen,
+  SectionHeading,
 } from '../../components/common';
 import { useViewCustomersAction } from '../../features/customers/customerActions';
 import { useGetLiabilityQuery } from '../../features/reports/reportsApi';
 import { useStaffRole } from '../../features/session/sessionHooks';
+import { useLocale } from '../../hooks/useLocale';
 import { LiabilityRow } from './components/LiabilityRow';
 import { LiabilitySummary } from './components/LiabilitySummary';
 
 const LiabilityReport = ({ report }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const [currentMonth, ...nextMonths] = report.maturities;
   return (
     <>
       <LiabilitySummary report={report} />
-      <AppText role="heading" variant="heading">
-        {t('reports.liability.byScheme')}
-      </AppText>
+      <SectionHeading>{t('reports.liability.byScheme')}</SectionHeading>
       <ListCard>
         {report.totalsByScheme.map(totals => (
           <LiabilityRow
@@ -31,9 +31,7 @@ const LiabilityReport = ({ report }) => {
           />
         ))}
       </ListCard>
-      <AppText role="heading" variant="heading">
-        {t('reports.liability.byMaturity')}
-      </AppText>
+      <SectionHeading>{t('reports.liability.byMaturity')}</SectionHeading>
       <ListCard>
         <LiabilityRow
           title={t('reports.liability.matured')}
@@ -46,7 +44,7 @@ const LiabilityReport = ({ report }) => {
         {nextMonths.map(totals => (
           <LiabilityRow
             key={totals.month}
-            title={formatMonthYear(totals.month, i18n.language)}
+            title={formatMonthYear(totals.month, locale)}
             totals={totals}
           />
         ))}

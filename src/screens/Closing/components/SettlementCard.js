@@ -3,8 +3,15 @@ import { formatDate } from '@ponthuli/domain/format.js';
 import { formatRupees, sumDecimals } from '@ponthuli/domain/money.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Card, Column, DetailRow } from '../../../components/common';
+import {
+  AppText,
+  Card,
+  Column,
+  DetailRow,
+  SectionHeading,
+} from '../../../components/common';
 import { colors, radii, spacing } from '../../../constants';
+import { useLocale } from '../../../hooks/useLocale';
 
 const describeEntitlement = (
   t,
@@ -19,7 +26,8 @@ const describeEntitlement = (
 
 /** Shows a recorded settlement, or the preview of one, which has no closedAt. */
 export const SettlementCard = ({ settlement }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const {
     settlementType,
     paidTotal,
@@ -32,13 +40,11 @@ export const SettlementCard = ({ settlement }) => {
   } = settlement;
   return (
     <Card>
-      <AppText role="heading" variant="heading">
-        {t('closing.settlement')}
-      </AppText>
+      <SectionHeading>{t('closing.settlement')}</SectionHeading>
       {closedAt && (
         <DetailRow
           label={t('closing.closedOn')}
-          value={formatDate(toBusinessDate(closedAt), i18n.language)}
+          value={formatDate(toBusinessDate(closedAt), locale)}
         />
       )}
       <DetailRow label={t('savings.paid')} value={formatRupees(paidTotal)} />

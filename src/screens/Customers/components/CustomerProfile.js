@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Avatar,
+  Caption,
   Card,
   Column,
   DetailRow,
@@ -38,9 +39,7 @@ export const CustomerProfile = ({
       {phone ? (
         <Row gap="sm">
           <Column fill>
-            <AppText variant="caption" color={colors.textSecondary}>
-              {t('common.mobileNumber')}
-            </AppText>
+            <Caption>{t('common.mobileNumber')}</Caption>
             <AppText variant="heading">{formatPhone(phone)}</AppText>
           </Column>
           <ContactButtons name={name} phone={phone} />

@@ -2,7 +2,7 @@ import { formatDecimal } from '@ponthuli/domain/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Icon, Row } from '../../../components/common';
+import { AppText, Caption, Card, Icon, Row } from '../../../components/common';
 import { colors, radii, spacing } from '../../../constants';
 
 const CountTile = ({ icon, count, label, onPress }) => (
@@ -13,9 +13,7 @@ const CountTile = ({ icon, count, label, onPress }) => (
       </View>
       <AppText variant="figure">{formatDecimal(count)}</AppText>
     </Row>
-    <AppText variant="caption" color={colors.textSecondary}>
-      {label}
-    </AppText>
+    <Caption>{label}</Caption>
   </Card>
 );
 

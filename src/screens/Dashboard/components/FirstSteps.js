@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText, ListCard, ListRow } from '../../../components/common';
+import { ListCard, ListRow, SectionHeading } from '../../../components/common';
 import { usePermissions } from '../../../features/session/sessionHooks';
 
 const listSteps = dashboard => [
@@ -48,9 +48,7 @@ export const FirstSteps = ({ dashboard }) => {
   }
   return (
     <>
-      <AppText role="heading" variant="heading">
-        {t('dashboard.firstSteps')}
-      </AppText>
+      <SectionHeading>{t('dashboard.firstSteps')}</SectionHeading>
       <ListCard>
         {steps.map(({ name, icon, route, isDone }) => (
           <ListRow

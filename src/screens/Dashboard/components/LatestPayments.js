@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { PaymentSummaryRow } from '../../../components/cards/PaymentSummaryRow';
-import { AppText, ListCard, ListRow } from '../../../components/common';
+import { ListCard, ListRow, SectionHeading } from '../../../components/common';
 
 export const LatestPayments = ({ payments }) => {
   const { t } = useTranslation();
@@ -15,9 +15,7 @@ export const LatestPayments = ({ payments }) => {
 
   return (
     <>
-      <AppText role="heading" variant="heading">
-        {t('dashboard.latestPayments')}
-      </AppText>
+      <SectionHeading>{t('dashboard.latestPayments')}</SectionHeading>
       <ListCard>
         {payments.map(payment => (
           <PaymentSummaryRow key={payment.id} payment={payment} />

@@ -9,6 +9,7 @@ import {
   Row,
 } from '../../../components/common';
 import { colors } from '../../../constants';
+import { useLocale } from '../../../hooks/useLocale';
 
 const RateWithChange = ({ dailyRate: { rate22k, change22k } }) => (
   <Column>
@@ -29,7 +30,8 @@ const RateWithChange = ({ dailyRate: { rate22k, change22k } }) => (
 
 /** With onEditDate, the row is a button. */
 export const DailyRateRow = ({ dailyRate, onEditDate }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const { date, rate24k, isSet } = dailyRate;
   const buttonProps = onEditDate && {
     accessibilityHint: t('goldRates.edit'),
@@ -38,7 +40,7 @@ export const DailyRateRow = ({ dailyRate, onEditDate }) => {
 
   return (
     <ListRow
-      title={`${formatWeekday(date, i18n.language)}, ${formatDayMonth(date, i18n.language)}`}
+      title={`${formatWeekday(date, locale)}, ${formatDayMonth(date, locale)}`}
       subtitle={isSet ? `24K ${formatRupees(rate24k)}` : t('goldRates.notSet')}
       trailing={
         <Row>

@@ -7,8 +7,9 @@ import {
   chartTheme,
   useChartWidth,
 } from '../../../components/charts/chartConfig';
-import { AppText, Card, DetailRow } from '../../../components/common';
+import { Card, DetailRow, SectionHeading } from '../../../components/common';
 import { colors, getFontStyle, spacing } from '../../../constants';
+import { useLocale } from '../../../hooks/useLocale';
 
 const CHART_HEIGHT = 190;
 // Keeps the axis labels distinct when the rate barely moves.
@@ -23,14 +24,15 @@ const AREA_FILL = {
 
 /** dailyRates comes from listDailyRates. */
 export const RateChartCard = ({ dailyRates }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const width = useChartWidth();
   const rates = dailyRates.map(({ rate22k }) => rate22k);
   const lowestRate = Math.min(...rates);
   const highestRate = Math.max(...rates);
   const points = dailyRates
     .map(({ date, rate22k }) => ({
-      label: formatDayMonth(date, i18n.language),
+      label: formatDayMonth(date, locale),
       rate22k,
     }))
     .reverse();
@@ -38,9 +40,7 @@ export const RateChartCard = ({ dailyRates }) => {
 
   return (
     <Card>
-      <AppText role="heading" variant="heading">
-        {t('goldRates.history')}
-      </AppText>
+      <SectionHeading>{t('goldRates.history')}</SectionHeading>
       {/* The rows below the chart give screen readers the same figures. */}
       <View aria-hidden>
         <LineChart

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HolderAndAmount } from '../../../components/cards/PaymentSummaryRow';
 import {
-  AppText,
   Badge,
+  Caption,
+  Chevron,
   Column,
-  Icon,
   Row,
   Touchable,
 } from '../../../components/common';
@@ -17,17 +17,19 @@ import {
   describeRecorder,
   listPaymentWarnings,
 } from '../../../features/payments/describePayment';
+import { useLocale } from '../../../hooks/useLocale';
 import { Checkbox } from './Checkbox';
 
 const QueueEntry = ({ payment, isRecorderShown }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const navigation = useNavigation();
   const warnings = listPaymentWarnings(payment);
   const details = [
     t('payments.passbookNumber', { passbookNumber: payment.passbookNumber }),
     t(`terms.paymentMode.${payment.mode}`),
     isRecorderShown && describeRecorder(t, payment),
-    describePaymentTime(payment, i18n.language),
+    describePaymentTime(payment, locale),
     payment.reference,
   ];
 
@@ -42,11 +44,9 @@ const QueueEntry = ({ payment, isRecorderShown }) => {
         <Column fill>
           <HolderAndAmount payment={payment} />
         </Column>
-        <Icon name="chevron-right" size={20} color={colors.textSecondary} />
+        <Chevron />
       </Row>
-      <AppText variant="caption" color={colors.textSecondary}>
-        {details.filter(Boolean).join(' · ')}
-      </AppText>
+      <Caption>{details.filter(Boolean).join(' · ')}</Caption>
       {warnings.length > 0 && (
         <Row gap="xs" wrap style={styles.warnings}>
           {warnings.map(name => (

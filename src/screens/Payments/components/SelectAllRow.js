@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, Column } from '../../../components/common';
-import { colors } from '../../../constants';
+import { AppText, Caption, Column } from '../../../components/common';
 import { Checkbox } from './Checkbox';
 
 /** selection comes from useQueueSelection. */
@@ -20,9 +19,9 @@ export const SelectAllRow = ({ selection }) => {
       <Column fill>
         <AppText variant="label">{t('payments.queue.selectAll')}</AppText>
         {selection.reviewCount > 0 && (
-          <AppText variant="caption" color={colors.textSecondary}>
+          <Caption>
             {t('payments.queue.exceptReview', { count: selection.reviewCount })}
-          </AppText>
+          </Caption>
         )}
       </Column>
     </Checkbox>

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import {
   AppText,
   Card,
+  Chevron,
   Column,
-  Icon,
   ProgressBar,
   Row,
   SegmentedControl,
@@ -61,7 +61,7 @@ export const TotalsBreakdown = ({
             </AppText>
           </Column>
           <AppText weight="bold">{formatRupees(row.total)}</AppText>
-          <Icon name="chevron-right" size={18} color={colors.textSecondary} />
+          <Chevron />
         </Row>
         <ProgressBar fraction={row.total / report.collectedTotal} />
       </Touchable>

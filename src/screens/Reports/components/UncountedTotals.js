@@ -1,6 +1,6 @@
 import { formatRupees } from '@ponthuli/domain/money.js';
 import { useTranslation } from 'react-i18next';
-import { AppText, ListCard, ListRow } from '../../../components/common';
+import { ListCard, ListRow, SectionHeading } from '../../../components/common';
 
 /** The day's pending and reversed payments, which are not collections. */
 export const UncountedTotals = ({ report, onOpenPayments }) => {
@@ -27,9 +27,7 @@ export const UncountedTotals = ({ report, onOpenPayments }) => {
   }
   return (
     <>
-      <AppText role="heading" variant="heading">
-        {t('reports.uncounted')}
-      </AppText>
+      <SectionHeading>{t('reports.uncounted')}</SectionHeading>
       <ListCard>
         {rows.map(({ status, icon, tone, total, count }) => {
           const label = t(`terms.paymentStatus.${status}`);

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, ListCard, ListRow } from '../../../components/common';
+import { ListCard, ListRow, SectionHeading } from '../../../components/common';
 import { SCHEME_TYPE_ICONS } from '../../../features/schemes/describeScheme';
 
 export const SchemeRules = ({
@@ -9,9 +9,7 @@ export const SchemeRules = ({
   const { t } = useTranslation();
   return (
     <>
-      <AppText role="heading" variant="heading">
-        {t('schemes.rules.title')}
-      </AppText>
+      <SectionHeading>{t('schemes.rules.title')}</SectionHeading>
       <ListCard>
         <ListRow
           icon={SCHEME_TYPE_ICONS[type]}

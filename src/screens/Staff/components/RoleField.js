@@ -1,8 +1,7 @@
 import { ASSIGNABLE_ROLES } from '@ponthuli/domain/schemas/staff.js';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ListCard } from '../../../components/common';
-import { RadioRow } from '../../../components/common/RadioRow';
+import { ListCard, RadioRow } from '../../../components/common';
 import { Field } from '../../../components/forms';
 
 export const RoleField = () => {
@@ -14,7 +13,7 @@ export const RoleField = () => {
         {ASSIGNABLE_ROLES.map(role => (
           <RadioRow
             key={role}
-            isSelected={role === field.value}
+            isChecked={role === field.value}
             title={t(`terms.role.${role}`)}
             subtitle={t(`staff.roleHelp.${role}`)}
             onPress={() => field.onChange(role)}
