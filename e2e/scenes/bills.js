@@ -5,10 +5,10 @@ import {
   createVerifiedPayment,
   fetchMembership,
 } from '../../dev/testing/fixtures.js';
+import { findDemoMembership } from '../support/sceneData.js';
 
 const findDemoBill = async ({ shop, customer }) => {
-  const home = await fetchBody(customer.get('/home'));
-  const [membership] = home.shops.find(({ id }) => id === shop.id).memberships;
+  const { membership } = await findDemoMembership({ shop, customer });
   const { payments } = await fetchMembership(shop, membership);
   return { params: { membershipId: membership.id, paymentId: payments[0].id } };
 };

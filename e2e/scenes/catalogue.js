@@ -1,7 +1,7 @@
 import { drawRing } from '../../dev/seed/illustrations/ornaments.js';
 import { renderPiece } from '../../dev/seed/illustrations/renderIllustration.js';
 import { fetchBody } from '../../dev/testing/apiClient.js';
-import { createTestShop, createTestUser } from '../../dev/testing/fixtures.js';
+import { signInAsNewUser, signInToNewShop } from '../support/sceneData.js';
 
 const createDesignFinder =
   kind =>
@@ -68,15 +68,12 @@ export default [
   },
   {
     name: 'catalogue-favourites-empty',
-    prepareData: async ({ server }) => ({ user: await createTestUser(server) }),
+    prepareData: signInAsNewUser,
     openScreen: openFavourites,
   },
   {
     name: 'catalogue-editor-empty',
-    prepareData: async ({ server }) => {
-      const shop = await createTestShop(server);
-      return { user: shop.owner, shop };
-    },
+    prepareData: signInToNewShop,
     openScreen: ({ navigateTo }) => navigateTo('CatalogueEditor'),
   },
   {

@@ -8,6 +8,7 @@ import {
   requestDeletion,
   signInAgain,
 } from '../../dev/testing/notificationFixtures.js';
+import { signInAsNewUser, signInToNewShop } from '../support/sceneData.js';
 
 const openNotificationsTab = ({ pressTab, t }) =>
   pressTab(t('common.tabs.notifications'));
@@ -23,11 +24,6 @@ const fillBroadcast = async ({ navigateTo, fillField, t }) => {
   );
 };
 
-const createOwnerOfNewShop = async ({ server }) => {
-  const shop = await createTestShop(server);
-  return { user: shop.owner, shop };
-};
-
 export default [
   {
     name: 'notifications-list',
@@ -36,7 +32,7 @@ export default [
   },
   {
     name: 'notifications-empty',
-    prepareData: async ({ server }) => ({ user: await createTestUser(server) }),
+    prepareData: signInAsNewUser,
     openScreen: openNotificationsTab,
   },
   {
@@ -62,13 +58,13 @@ export default [
   },
   {
     name: 'broadcast-empty',
-    prepareData: createOwnerOfNewShop,
+    prepareData: signInToNewShop,
     openScreen: ({ navigateTo }) => navigateTo('Broadcast'),
   },
   { name: 'deletion-customer', role: 'customer', openScreen: openDeleteData },
   {
     name: 'deletion-owner',
-    prepareData: createOwnerOfNewShop,
+    prepareData: signInToNewShop,
     openScreen: openDeleteData,
   },
   { name: 'deletion-blocked', role: 'owner', openScreen: openDeleteData },

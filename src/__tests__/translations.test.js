@@ -2,6 +2,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { ERROR_STATUSES } from '@ponthuli/domain/errorCodes.js';
 import { i18n } from '../locales';
 
+// Code imports this section as JSON instead of looking up its keys.
+const IMPORTED_SECTION = /^units\./;
+const VARIANT_SUFFIX = /(_[a-z][a-zA-Z]*)+$/;
+
 const flattenEntries = (node, prefix = '') =>
   Object.entries(node).flatMap(([key, value]) =>
     typeof value === 'string'
@@ -68,6 +72,33 @@ test('every key in the source has a translation', () => {
   expect(
     keys.filter(key => !(key in english || `${key}_other` in english)),
   ).toEqual([]);
+});
+
+// A template literal uses a key if its fixed parts match and each other part is a source word.
+test('every translation is used in the source', () => {
+  const source = ['src', 'domain', 'server/src'].map(readSource).join('\n');
+  const words = new Set(source.match(/\w+/g));
+  const templatePatterns = listMatches(
+    source,
+    /`([a-z]\w*\.[\w.]*\$\{[^`]+)`/g,
+  ).map(
+    template => new RegExp(`^${template.replace(/\$\{.+?\}/g, '([\\w.]+)')}$`),
+  );
+  const matchesTemplate = (key, pattern) =>
+    key
+      .match(pattern)
+      ?.slice(1)
+      .flatMap(part => part.split('.'))
+      .every(word => words.has(word));
+  const isUsed = key =>
+    source.includes(`'${key}'`) ||
+    templatePatterns.some(pattern => matchesTemplate(key, pattern));
+
+  const keys = Object.keys(english)
+    .filter(key => !IMPORTED_SECTION.test(key))
+    .map(key => key.replace(VARIANT_SUFFIX, ''));
+
+  expect(keys.filter(key => !isUsed(key))).toEqual([]);
 });
 
 test('every API error code has a translation', () => {

@@ -1,26 +1,25 @@
 import { auditScreens } from '../screens/Audit';
+import { OtpScreen } from '../screens/Auth/OtpScreen';
+import { ProfileScreen } from '../screens/Auth/ProfileScreen';
+import { SignInScreen } from '../screens/Auth/SignInScreen';
 import { billScreens } from '../screens/Bills';
 import { catalogueScreens } from '../screens/Catalogue';
 import { closingScreens } from '../screens/Closing';
 import { customerScreens } from '../screens/Customers';
-import { dashboardScreens } from '../screens/Dashboard';
 import { deletionScreens } from '../screens/Deletion';
+import { DeletionPendingScreen } from '../screens/Deletion/DeletionPendingScreen';
 import { goldRateScreens } from '../screens/GoldRates';
 import { importExportScreens } from '../screens/ImportExport';
+import { MembershipScreen } from '../screens/Membership/MembershipScreen';
 import { notificationScreens } from '../screens/Notifications';
 import { payScreens } from '../screens/Pay';
 import { paymentScreens } from '../screens/Payments';
 import { reportScreens } from '../screens/Reports';
 import { schemeScreens } from '../screens/Schemes';
-import { shopScreens } from '../screens/Shops';
-import { staffScreens } from '../screens/Staff';
-import { OtpScreen } from '../screens/Auth/OtpScreen';
-import { ProfileScreen } from '../screens/Auth/ProfileScreen';
-import { SignInScreen } from '../screens/Auth/SignInScreen';
-import { DeletionPendingScreen } from '../screens/Deletion/DeletionPendingScreen';
-import { MembershipScreen } from '../screens/Membership/MembershipScreen';
 import { NoAccessScreen } from '../screens/Settings/NoAccessScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { shopScreens } from '../screens/Shops';
+import { staffScreens } from '../screens/Staff';
 import { CustomerTabs, StaffTabs } from './RoleTabs';
 
 const SIGNED_IN_SCREENS = {
@@ -32,7 +31,6 @@ const SIGNED_IN_SCREENS = {
   ...catalogueScreens,
   ...closingScreens,
   ...customerScreens,
-  ...dashboardScreens,
   ...deletionScreens,
   ...goldRateScreens,
   ...importExportScreens,

@@ -6,15 +6,23 @@ import {
   SHOP,
 } from '../../../dev/fakes/responses/entities';
 import { pressButton } from '../support/interactions';
+import { createMockAdapters } from '../support/mockAdapters';
 import { renderApp } from '../support/renderApp';
 
-const renderHome = (membershipFieldsList, shopFields) => {
+const REJECTED_REQUEST = {
+  status: 'rejected',
+  startDate: null,
+  nextDueDate: null,
+};
+
+const renderHome = (membershipFieldsList, shopFields, adapters) => {
   const memberships = membershipFieldsList.map((fields, index) => ({
     ...MEMBERSHIP,
     id: createFakeId(100 + index),
     ...fields,
   }));
   return renderApp({
+    adapters,
     responses: {
       'GET /home': { shops: [{ ...SHOP, ...shopFields, memberships }] },
     },
@@ -38,6 +46,40 @@ test('closed passbooks appear on request', async () => {
 
   expect(screen.getByText('Closed')).toBeOnTheScreen();
 });
+
+test('a recently rejected request is listed', async () => {
+  await renderHome([
+    { ...REJECTED_REQUEST, createdAt: '2026-12-25T05:30:00.000Z' },
+  ]);
+
+  expect(await screen.findByText('Not approved')).toBeOnTheScreen();
+});
+
+test('a rejected request moves to the past passbooks after 14 days', async () => {
+  await renderHome([
+    { ...REJECTED_REQUEST, createdAt: '2026-12-24T05:30:00.000Z' },
+  ]);
+
+  expect(await screen.findByText('Past passbooks (1)')).toBeOnTheScreen();
+});
+
+test.each([
+  ['active', 1],
+  ['completed', 0],
+])(
+  'with notifications off, a passbook that is %s adds %i permission cards',
+  async (status, expectedCount) => {
+    const adapters = createMockAdapters();
+    adapters.notificationService.hasPermission.mockResolvedValue(false);
+
+    await renderHome([{ status }], {}, adapters);
+    await screen.findByText('Monthly 11');
+
+    expect(screen.queryAllByText('Turn on notifications')).toHaveLength(
+      expectedCount,
+    );
+  },
+);
 
 test.each([
   ['₹1,000 due 10 Jan', {}],

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import {
   MEMBERSHIP,
   MEMBERSHIP_DETAIL,
@@ -65,4 +66,46 @@ test.each([
   await pressButton('10 Dec 2026 · Cash');
 
   expect(getCurrentRoute().name).toBe(expectedRoute);
+});
+
+test('a matured passbook tells the customer to visit the shop', async () => {
+  await renderMembership({
+    status: 'completed',
+    nextDueDate: null,
+    maturityDate: '2027-01-08',
+  });
+
+  expect(
+    await screen.findByText(/^Your savings have matured/),
+  ).toBeOnTheScreen();
+});
+
+test('a due instalment at a shop with no online payment says where to pay', async () => {
+  await renderMembership({
+    shop: { ...MEMBERSHIP_DETAIL.shop, paymentMethods: [] },
+  });
+
+  expect(
+    await screen.findByText(/^Pay this instalment at the shop/),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  { status: 'completed' },
+  { status: 'closed' },
+  { status: 'rejected', startDate: null },
+])('a $status passbook leads to the schemes', async fields => {
+  await renderMembership({ ...fields, nextDueDate: null });
+
+  await pressButton('See schemes');
+
+  expect(await screen.findByRole('tab', { name: 'Schemes' })).toBeSelected();
+});
+
+test('the customer can call the shop from the passbook', async () => {
+  await renderMembership({});
+
+  await pressButton('Call');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+919000000001');
 });

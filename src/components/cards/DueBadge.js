@@ -1,25 +1,15 @@
-import { addDays } from '@ponthuli/domain/dates.js';
 import { countOverdueInstalments } from '@ponthuli/domain/schedule.js';
 import { useTranslation } from 'react-i18next';
+import { describeInstalment } from '../../features/savings/describeInstalment';
+import { isDueSoon, isMatured } from '../../features/savings/membershipState';
 import { getToday } from '../../utils/today';
 import { Badge } from '../common';
 
-const DUE_SOON_DAYS = 7;
 const STATUS_TONES = {
   pending: 'warning',
   closed: 'neutral',
   rejected: 'error',
 };
-
-/** Returns "₹1,000" for exact terms and "from ₹500" for terms with a minimum. */
-export const describeInstalment = (t, { instalment, minInstalment }) =>
-  instalment
-    ? t('common.rupees', { amount: instalment })
-    : t('common.fromRupees', { amount: minInstalment });
-
-/** True if an instalment is overdue or due within DUE_SOON_DAYS. */
-export const isDueSoon = ({ nextDueDate }) =>
-  nextDueDate !== null && nextDueDate <= addDays(getToday(), DUE_SOON_DAYS);
 
 const describeActiveMembership = (t, membership, today) => {
   const date = membership.nextDueDate;
@@ -59,7 +49,7 @@ const describeMembership = (t, membership, today) => {
     return {
       tone: 'success',
       label: t(
-        maturityDate <= today ? 'savings.due.matured' : 'savings.due.matures',
+        isMatured(membership) ? 'savings.due.matured' : 'savings.due.matures',
         { date: maturityDate },
       ),
     };

@@ -1,17 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { getPaidFraction } from '../../features/savings/membershipState';
 import { AppText, Avatar, Caption, Column, ProgressBar, Row } from '../common';
 
 /** The heading is the scheme, or with isHolderFirst the holder and their avatar. */
 export const MembershipProgress = ({ membership, isHolderFirst = false }) => {
   const { t } = useTranslation();
-  const {
-    holderName,
-    schemeName,
-    passbookNumber,
-    instalmentsPaid,
-    months,
-    status,
-  } = membership;
+  const { holderName, schemeName, passbookNumber, instalmentsPaid, months } =
+    membership;
   const [title, name] = isHolderFirst
     ? [holderName, schemeName]
     : [schemeName, holderName];
@@ -25,22 +20,20 @@ export const MembershipProgress = ({ membership, isHolderFirst = false }) => {
           <AppText variant={isHolderFirst ? 'heading' : 'body'} weight="bold">
             {title}
           </AppText>
-          <Caption>
-            {t('common.nameWithPassbook', { name, passbookNumber })}
-          </Caption>
+          <Row gap="sm" spread>
+            <Caption>
+              {t('common.nameWithPassbook', { name, passbookNumber })}
+            </Caption>
+            {hasStarted && (
+              <AppText
+                weight="bold"
+                aria-label={t('savings.paidCount', { instalmentsPaid, months })}
+              >{`${instalmentsPaid}/${months}`}</AppText>
+            )}
+          </Row>
         </Column>
-        {hasStarted && (
-          <AppText
-            weight="bold"
-            aria-label={t('savings.paidCount', { instalmentsPaid, months })}
-          >{`${instalmentsPaid}/${months}`}</AppText>
-        )}
       </Row>
-      {hasStarted && (
-        <ProgressBar
-          fraction={status === 'completed' ? 1 : instalmentsPaid / months}
-        />
-      )}
+      {hasStarted && <ProgressBar fraction={getPaidFraction(membership)} />}
     </Column>
   );
 };

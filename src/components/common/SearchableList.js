@@ -5,15 +5,12 @@ import { spacing } from '../../constants';
 import { PagedList } from './PagedList';
 import { SearchBar } from './SearchBar';
 
-/**
- * A search bar above a PagedList of customers or memberships. search is the query's argument.
- * noMatchAction holds the props of a Button that replaces "Show all".
- */
+/** A search bar above a PagedList of customers or memberships. search is the query's argument. */
 export const SearchableList = ({
   search,
   onSearch,
   isSearchFocused,
-  noMatchAction,
+
   emptyState,
   ...listProps
 }) => {
@@ -25,7 +22,7 @@ export const SearchableList = ({
     icon: 'account-search-outline',
     title: t('customers.noMatch'),
     message: t('customers.noMatchHelp'),
-    action: noMatchAction ?? {
+    action: {
       variant: 'outline',
       label: t('customers.showAll'),
       onPress: () => setSearchBarKey(searchBarKey + 1),

@@ -1,12 +1,9 @@
-import { countPayableInstalments } from '@ponthuli/domain/schedule.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { canPayFromApp } from '../../features/savings/membershipState';
 import { Button } from '../common';
 import { PaymentSheet } from './PaymentSheet';
-
-export const canPayFromApp = (membership, shop) =>
-  shop.paymentMethods.length > 0 && countPayableInstalments(membership) > 0;
 
 /** Opens the payment sheet, which stays open if a refetch then hides the button. */
 export const PayNowButton = ({

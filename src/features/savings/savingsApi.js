@@ -19,3 +19,7 @@ export const savingsApi = api.injectEndpoints({
 
 export const { useGetHomeQuery, useGetShopQuery, useGetMembershipQuery } =
   savingsApi;
+
+/** Returns the shops of the cached Home, and sends no request. */
+export const useCachedShops = () =>
+  savingsApi.endpoints.getHome.useQueryState().data?.shops ?? [];

@@ -2,8 +2,15 @@ import { formatPhone } from '@ponthuli/domain/phone.js';
 import { OTP_LENGTH } from '@ponthuli/domain/schemas/auth.js';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Notice, Screen } from '../../components/common';
-import { colors } from '../../constants';
+import {
+  AppText,
+  Button,
+  Card,
+  IconCircle,
+  Notice,
+  Row,
+  Screen,
+} from '../../components/common';
 import { useAdapters } from '../../context/AdaptersContext';
 import {
   useSendOtpMutation,
@@ -80,16 +87,19 @@ export const OtpScreen = ({ route }) => {
         />
       }
     >
-      <AppText variant="input" color={colors.textSecondary}>
-        {t('auth.codeSent', { phone: formatPhone(phone) })}
-      </AppText>
-      <OtpInput
-        label={t('auth.codeLabel')}
-        value={code}
-        onChange={enterCode}
-        isInvalid={Boolean(error)}
-        editable={!isLocked}
-      />
+      <Card>
+        <Row>
+          <IconCircle name="message-text-lock-outline" tone="gold" size={44} />
+          <AppText>{t('auth.codeSent', { phone: formatPhone(phone) })}</AppText>
+        </Row>
+        <OtpInput
+          label={t('auth.codeLabel')}
+          value={code}
+          onChange={enterCode}
+          isInvalid={Boolean(error)}
+          editable={!isLocked}
+        />
+      </Card>
       {error && <Notice tone="error" message={translateError(error)} />}
       {isLocked ? (
         <Notice

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { InvitationCards } from '../../components/cards/InvitationCards';
+import { NotificationPermissionCard } from '../../components/cards/NotificationPermissionCard';
 import {
   Button,
   EmptyState,
@@ -11,6 +12,9 @@ import { useGetHomeQuery } from '../../features/savings/savingsApi';
 import { useUser } from '../../features/session/sessionHooks';
 import { SavingsSummary } from './components/SavingsSummary';
 import { ShopCard } from './components/ShopCard';
+
+const hasActiveMembership = ({ memberships }) =>
+  memberships.some(({ status }) => status === 'active');
 
 export const HomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -46,6 +50,7 @@ export const HomeScreen = ({ navigation }) => {
           {shops.map(shop => (
             <ShopCard key={shop.id} shop={shop} />
           ))}
+          {shops.some(hasActiveMembership) && <NotificationPermissionCard />}
           {shops.length > 0 ? (
             <Button variant="outline" {...addShopAction} />
           ) : (

@@ -1,7 +1,6 @@
-import { countPayableInstalments } from '@ponthuli/domain/schedule.js';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, QueryScreen, Row } from '../../components/common';
-import { canPayFromApp, PayNowButton } from '../../components/pay/PayNowButton';
+import { ShopContactCard } from '../../components/cards/ShopContactCard';
+import { QueryScreen } from '../../components/common';
 import { useGetMembershipQuery } from '../../features/savings/savingsApi';
 import {
   usePermissions,
@@ -12,66 +11,35 @@ import { SettlementCard } from '../Closing/components/SettlementCard';
 import { JoinRequestActions } from '../Customers/components/JoinRequestActions';
 import { BalanceCard } from './components/BalanceCard';
 import { CorrectionList } from './components/CorrectionList';
+import { CustomerActions } from './components/CustomerActions';
 import { InstalmentCard } from './components/InstalmentCard';
 import { PaymentHistory } from './components/PaymentHistory';
+import { ShopActions } from './components/ShopActions';
+import { StatusNotice } from './components/StatusNotice';
 import { TermsCard } from './components/TermsCard';
 
 /** A passbook: "My membership" for its customer, and the same with staff actions for the shop. */
-export const MembershipScreen = ({ navigation, route }) => {
-  const { membershipId } = route.params;
+export const MembershipScreen = ({ route }) => {
   const { t } = useTranslation();
   const isStaffView = Boolean(useStaffRole());
   const isPermitted = usePermissions();
-  const query = useGetMembershipQuery(membershipId);
+  const query = useGetMembershipQuery(route.params.membershipId);
 
   const renderFooter = membership => {
-    if (membership.status === 'pending' && isPermitted('membership:write')) {
-      return <JoinRequestActions membership={membership} />;
+    if (membership.status === 'pending') {
+      return (
+        isPermitted('membership:write') && (
+          <JoinRequestActions membership={membership} />
+        )
+      );
     }
-    if (membership.startDate === null) {
-      return null;
+    if (!isStaffView) {
+      return <CustomerActions membership={membership} />;
     }
-    const canPay = isStaffView
-      ? countPayableInstalments(membership) > 0
-      : canPayFromApp(membership, membership.shop);
-    const canClose =
-      membership.status === 'completed' && isPermitted('membership:write');
     return (
-      <Row gap="sm">
-        <Button
-          variant="outline"
-          fill={!canPay && !canClose}
-          label={t('savings.bills')}
-          onPress={() => navigation.navigate('Bills', { membershipId })}
-        />
-        {isStaffView && canPay && (
-          <Button
-            fill
-            requiresNetwork
-            label={t('savings.recordPayment')}
-            onPress={() =>
-              navigation.navigate('RecordPayment', { membershipId })
-            }
-          />
-        )}
-        {canClose && (
-          <Button
-            fill
-            label={t('closing.titles.CloseMembership')}
-            onPress={() =>
-              navigation.navigate('CloseMembership', { membershipId })
-            }
-          />
-        )}
-        {!isStaffView && (
-          <PayNowButton
-            fill
-            hasAmountLabel
-            membership={membership}
-            shop={membership.shop}
-          />
-        )}
-      </Row>
+      membership.status !== 'rejected' && (
+        <ShopActions membership={membership} />
+      )
     );
   };
 
@@ -87,21 +55,7 @@ export const MembershipScreen = ({ navigation, route }) => {
     >
       {membership => (
         <>
-          {membership.status === 'pending' && (
-            <Notice
-              tone="warning"
-              icon="clock-outline"
-              message={t('savings.pendingNotice')}
-            />
-          )}
-          {membership.status === 'rejected' && (
-            <Notice
-              tone="error"
-              message={[t('savings.rejectedNotice'), membership.rejectReason]
-                .filter(Boolean)
-                .join('\n')}
-            />
-          )}
+          <StatusNotice membership={membership} isStaffView={isStaffView} />
           {membership.startDate !== null && (
             <>
               <BalanceCard membership={membership} />
@@ -118,6 +72,14 @@ export const MembershipScreen = ({ navigation, route }) => {
           <TermsCard membership={membership} isStaffView={isStaffView} />
           {membership.corrections.length > 0 && (
             <CorrectionList corrections={membership.corrections} />
+          )}
+          {!isStaffView && (
+            <ShopContactCard
+              shop={membership.shop}
+              message={t('savings.enquiry', {
+                passbookNumber: membership.passbookNumber,
+              })}
+            />
           )}
         </>
       )}

@@ -104,7 +104,7 @@ export const SettingsScreen = ({ navigation }) => {
         <ListRow
           icon="delete-outline"
           iconTone="error"
-          title={t('settings.deleteData')}
+          title={t('deletion.title')}
           onPress={() => navigation.navigate('DeleteData')}
         />
       </ListCard>

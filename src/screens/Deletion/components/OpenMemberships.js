@@ -28,12 +28,12 @@ export const OpenMemberships = ({ memberships }) => {
           </Column>
           <Column gap="xs">
             <DetailRow
-              label={t('deletion.paidTotal')}
+              label={t('savings.paid')}
               value={t('common.rupees', { amount: membership.paidTotal })}
             />
             {membership.type === 'goldWeight' && (
               <DetailRow
-                label={t('deletion.gold')}
+                label={t('savings.gold')}
                 value={t('common.grams', { grams: membership.gramsAccrued })}
               />
             )}

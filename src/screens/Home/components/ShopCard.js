@@ -1,8 +1,7 @@
-import { OPEN_STATUSES } from '@ponthuli/domain/schedule.js';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DueBadge, isDueSoon } from '../../../components/cards/DueBadge';
+import { DueBadge } from '../../../components/cards/DueBadge';
 import { GoldRateStrip } from '../../../components/cards/GoldRateStrip';
 import { MembershipProgress } from '../../../components/cards/MembershipProgress';
 import {
@@ -18,6 +17,11 @@ import {
   Touchable,
 } from '../../../components/common';
 import { PayNowButton } from '../../../components/pay/PayNowButton';
+import {
+  hasOpenMembership,
+  isCurrentMembership,
+  isDueSoon,
+} from '../../../features/savings/membershipState';
 
 const MembershipSection = ({ membership, shop }) => {
   const navigation = useNavigation();
@@ -33,6 +37,7 @@ const MembershipSection = ({ membership, shop }) => {
       <Row spread wrap>
         <DueBadge membership={membership} />
         <PayNowButton
+          fill
           membership={membership}
           shop={shop}
           isHidden={!isDueSoon(membership)}
@@ -46,15 +51,13 @@ export const ShopCard = ({ shop }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isHistoryVisible, setIsHistoryVisible] = useState(false);
-  const openMemberships = shop.memberships.filter(({ status }) =>
-    OPEN_STATUSES.includes(status),
-  );
+  const currentMemberships = shop.memberships.filter(isCurrentMembership);
   const pastMemberships = shop.memberships.filter(
-    ({ status }) => !OPEN_STATUSES.includes(status),
+    membership => !isCurrentMembership(membership),
   );
   const memberships = isHistoryVisible
-    ? [...openMemberships, ...pastMemberships]
-    : openMemberships;
+    ? [...currentMemberships, ...pastMemberships]
+    : currentMemberships;
   const openShop = () => navigation.navigate('Shop', { shopId: shop.id });
 
   return (
@@ -76,7 +79,7 @@ export const ShopCard = ({ shop }) => {
           <MembershipSection membership={membership} shop={shop} />
         </Fragment>
       ))}
-      {openMemberships.length === 0 && !shop.archivedAt && (
+      {!hasOpenMembership(shop) && !shop.archivedAt && (
         <Button
           variant="outline"
           label={t('savings.viewSchemes')}

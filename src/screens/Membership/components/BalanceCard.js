@@ -2,9 +2,10 @@ import { formatDate } from '@ponthuli/domain/format.js';
 import { formatRupees, multiplyAmount } from '@ponthuli/domain/money.js';
 import { countUnpaidInstalments } from '@ponthuli/domain/schedule.js';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { HeroFigure } from '../../../components/cards/HeroFigure';
-import { AppText, HeroCard, Row } from '../../../components/common';
-import { colors } from '../../../constants';
+import { AppText, Caption, HeroCard, Row } from '../../../components/common';
+import { colors, spacing } from '../../../constants';
 import { useLocale } from '../../../hooks/useLocale';
 import { getToday } from '../../../utils/today';
 
@@ -38,6 +39,9 @@ export const BalanceCard = ({ membership }) => {
           ? t('common.grams', { grams: gramsAccrued })
           : formatRupees(paidTotal)}
       </AppText>
+      {!isGold && (
+        <Caption color={colors.textOnTeal}>{t('savings.paidSoFar')}</Caption>
+      )}
       {gramsAccrued > 0 && goldRate && !isClosed && (
         <AppText variant="caption" color={colors.textOnTeal}>
           {t(
@@ -53,8 +57,13 @@ export const BalanceCard = ({ membership }) => {
           )}
         </AppText>
       )}
-      <Row spread wrap>
-        <HeroFigure label={t('savings.paid')} value={formatRupees(paidTotal)} />
+      <Row gap="xs" spread wrap style={styles.figures}>
+        {isGold && (
+          <HeroFigure
+            label={t('savings.paid')}
+            value={formatRupees(paidTotal)}
+          />
+        )}
         {status === 'active' && (
           <HeroFigure
             label={t('savings.toPay')}
@@ -73,3 +82,5 @@ export const BalanceCard = ({ membership }) => {
     </HeroCard>
   );
 };
+
+const styles = StyleSheet.create({ figures: { marginTop: spacing.sm } });

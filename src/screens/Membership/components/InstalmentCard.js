@@ -1,7 +1,7 @@
 import { formatMonth } from '@ponthuli/domain/format.js';
 import { listDueDates } from '@ponthuli/domain/schedule.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DueBadge } from '../../../components/cards/DueBadge';
 import {
   AppText,
@@ -12,8 +12,12 @@ import {
   Row,
 } from '../../../components/common';
 import { colors, radii, spacing } from '../../../constants';
+import { getPaidFraction } from '../../../features/savings/membershipState';
 import { useLocale } from '../../../hooks/useLocale';
 import { getToday } from '../../../utils/today';
+
+// Six Tamil month names need this width at the default font size.
+const MIN_SIX_COLUMN_WIDTH = 360;
 
 const MARKER_STYLES = {
   paid: { icon: 'check', color: colors.teal, backgroundColor: colors.gold },
@@ -54,12 +58,14 @@ const InstalmentMarker = ({ instalmentNumber, dueDate, state }) => {
   const { t } = useTranslation();
   const locale = useLocale();
   const { icon, color, ...circleStyle } = MARKER_STYLES[state];
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_SIX_COLUMN_WIDTH;
   return (
     <View
       accessible
       role="img"
       aria-label={t(`savings.marker.${state}`, { instalmentNumber, dueDate })}
-      style={styles.marker}
+      style={[styles.marker, isNarrow && styles.wideMarker]}
     >
       <View style={[styles.circle, circleStyle]}>
         {icon ? (
@@ -84,7 +90,7 @@ const InstalmentMarker = ({ instalmentNumber, dueDate, state }) => {
 
 export const InstalmentCard = ({ membership }) => {
   const { t } = useTranslation();
-  const { instalmentsPaid, months, status } = membership;
+  const { instalmentsPaid, months } = membership;
   return (
     <Card>
       <Row spread wrap>
@@ -93,9 +99,7 @@ export const InstalmentCard = ({ membership }) => {
         </AppText>
         <DueBadge membership={membership} />
       </Row>
-      <ProgressBar
-        fraction={status === 'completed' ? 1 : instalmentsPaid / months}
-      />
+      <ProgressBar fraction={getPaidFraction(membership)} />
       <View style={styles.markers}>
         {listDueDates(membership).map((dueDate, index) => (
           <InstalmentMarker
@@ -114,10 +118,10 @@ const styles = StyleSheet.create({
   markers: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   marker: {
     width: '16.6%',
-    minWidth: 51,
     gap: spacing.xs / 2,
     alignItems: 'center',
   },
+  wideMarker: { width: '25%' },
   // The longest Tamil month is slightly wider than its marker.
   month: { width: 64, maxWidth: 64 },
   circle: {

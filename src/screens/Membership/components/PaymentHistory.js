@@ -7,7 +7,6 @@ import { PaymentStatusBadge } from '../../../components/cards/PaymentStatusBadge
 import {
   AppText,
   Caption,
-  Column,
   ListCard,
   ListRow,
   Row,
@@ -27,19 +26,17 @@ const PaymentRow = ({ payment, onPress }) => {
   }[status];
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <Row spread wrap>
-        <Column style={styles.figures}>
-          <Row gap="xs" wrap style={styles.amountLine}>
-            <AppText weight="bold">{formatRupees(amount)}</AppText>
-            {grams !== null && (
-              <Caption>
-                {t('savings.gramsAtRate', { grams, rate: rateAtPayment })}
-              </Caption>
-            )}
-          </Row>
-          <Caption>{`${formatDate(paymentDate, locale)} · ${t(`terms.paymentMode.${mode}`)}`}</Caption>
-        </Column>
+      <Row spread wrap style={styles.line}>
+        <AppText weight="bold">{formatRupees(amount)}</AppText>
         <PaymentStatusBadge payment={payment} />
+      </Row>
+      <Row spread wrap style={styles.line}>
+        <Caption>{`${formatDate(paymentDate, locale)} · ${t(`terms.paymentMode.${mode}`)}`}</Caption>
+        {grams !== null && (
+          <Caption color={colors.goldText}>
+            {t('savings.gramsAtRate', { grams, rate: rateAtPayment })}
+          </Caption>
+        )}
       </Row>
       {reason && (
         <AppText variant="caption" color={colors.error}>
@@ -103,6 +100,5 @@ export const PaymentHistory = ({ membership, isStaffView }) => {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingVertical: spacing.md },
-  figures: { flexShrink: 1 },
-  amountLine: { rowGap: 0 },
+  line: { rowGap: 0 },
 });

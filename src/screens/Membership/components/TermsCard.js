@@ -4,20 +4,19 @@ import { formatRupees } from '@ponthuli/domain/money.js';
 import { formatPhone } from '@ponthuli/domain/phone.js';
 import { FUNDED_STATUSES } from '@ponthuli/domain/schedule.js';
 import { useTranslation } from 'react-i18next';
-import { describeInstalment } from '../../../components/cards/DueBadge';
 import {
   Card,
   DetailRow,
   Notice,
   SectionHeading,
 } from '../../../components/common';
+import { describeInstalment } from '../../../features/savings/describeInstalment';
 import { useLocale } from '../../../hooks/useLocale';
 
 export const TermsCard = ({ membership, isStaffView }) => {
   const { t } = useTranslation();
   const locale = useLocale();
   const {
-    shop,
     holderName,
     customerPhone,
     nomineeName,
@@ -36,9 +35,6 @@ export const TermsCard = ({ membership, isStaffView }) => {
     <>
       <SectionHeading>{t('savings.details')}</SectionHeading>
       <Card>
-        {!isStaffView && (
-          <DetailRow label={t('savings.shop')} value={shop.name} />
-        )}
         <DetailRow label={t('savings.holder')} value={holderName} />
         {isStaffView && customerPhone && (
           <DetailRow

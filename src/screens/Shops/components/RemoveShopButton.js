@@ -1,28 +1,20 @@
-import { OPEN_STATUSES } from '@ponthuli/domain/schedule.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common';
 import { useConfirm } from '../../../context/ConfirmContext';
-import { savingsApi } from '../../../features/savings/savingsApi';
+import { hasOpenMembership } from '../../../features/savings/membershipState';
+import { useCachedShops } from '../../../features/savings/savingsApi';
 import { useRemoveShopFromHomeMutation } from '../../../features/shops/shopsApi';
 import { useAction } from '../../../hooks/useAction';
 import { showSuccess } from '../../../utils/messages';
-
-/** True if the cached Home has the shop with no open membership. Sends no request. */
-const useIsShopRemovable = shopId => {
-  const { data: home } = savingsApi.endpoints.getHome.useQueryState();
-  const shop = home?.shops.find(({ id }) => id === shopId);
-  return (
-    shop !== undefined &&
-    !shop.memberships.some(({ status }) => OPEN_STATUSES.includes(status))
-  );
-};
 
 export const RemoveShopButton = ({ shop: { id, name, code } }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirmAction = useConfirm();
-  const isRemovable = useIsShopRemovable(id);
+  const isRemovable = useCachedShops().some(
+    shop => shop.id === id && !hasOpenMembership(shop),
+  );
   const [removeShopFromHome, { isLoading }] = useRemoveShopFromHomeMutation();
 
   const [removeShop] = useAction(async () => {

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { GoldRateCard } from '../../../components/cards/GoldRateCard';
 import { SchemeCard } from '../../../components/cards/SchemeCard';
+import { ShopContactCard } from '../../../components/cards/ShopContactCard';
 import { EmptyState, Notice, Screen } from '../../../components/common';
 import { RemoveShopButton } from './RemoveShopButton';
-import { ShopContactCard } from './ShopContactCard';
 
 export const SchemesTab = ({ shop, query }) => {
   const { t } = useTranslation();
@@ -16,7 +16,6 @@ export const SchemesTab = ({ shop, query }) => {
         <Notice tone="warning" message={t('errors.SHOP_ARCHIVED')} />
       )}
       <GoldRateCard shopId={shop.id} goldRate={shop.goldRate} />
-      <ShopContactCard shop={shop} />
       {shop.schemes.map(scheme => (
         <SchemeCard
           key={scheme.id}
@@ -41,6 +40,7 @@ export const SchemesTab = ({ shop, query }) => {
           }}
         />
       )}
+      <ShopContactCard shop={shop} message={t('shops.page.enquiry')} />
       <RemoveShopButton shop={shop} />
     </Screen>
   );

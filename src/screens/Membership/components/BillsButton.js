@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common';
+
+export const BillsButton = ({ membership, fill }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant="outline"
+      fill={fill}
+      label={t('savings.bills')}
+      onPress={() =>
+        navigation.navigate('Bills', { membershipId: membership.id })
+      }
+    />
+  );
+};
