@@ -4,6 +4,7 @@ import { i18n } from '../locales';
 
 // Code imports this section as JSON instead of looking up its keys.
 const IMPORTED_SECTION = /^units\./;
+const KEY_TEMPLATE = /`([a-z]\w*\.[\w.]*\$\{[^`]+)`/g;
 const VARIANT_SUFFIX = /(_[a-z][a-zA-Z]*)+$/;
 
 const flattenEntries = (node, prefix = '') =>
@@ -29,6 +30,14 @@ const readSource = directory =>
 const listMatches = (text, pattern) => [
   ...new Set(Array.from(text.matchAll(pattern), match => match[1])),
 ];
+
+/** Returns a pattern with one capture group for each expression in template. */
+const createTemplatePattern = template => {
+  const fixedParts = template
+    .split(/\$\{.+?\}/)
+    .map(part => part.replaceAll('.', '\\.'));
+  return new RegExp(`^${fixedParts.join('(.+)')}$`);
+};
 
 const english = getTranslations('en');
 const tamil = getTranslations('ta');
@@ -78,11 +87,8 @@ test('every key in the source has a translation', () => {
 test('every translation is used in the source', () => {
   const source = ['src', 'domain', 'server/src'].map(readSource).join('\n');
   const words = new Set(source.match(/\w+/g));
-  const templatePatterns = listMatches(
-    source,
-    /`([a-z]\w*\.[\w.]*\$\{[^`]+)`/g,
-  ).map(
-    template => new RegExp(`^${template.replace(/\$\{.+?\}/g, '([\\w.]+)')}$`),
+  const templatePatterns = listMatches(source, KEY_TEMPLATE).map(
+    createTemplatePattern,
   );
   const matchesTemplate = (key, pattern) =>
     key

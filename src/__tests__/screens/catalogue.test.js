@@ -118,12 +118,21 @@ describe('Design detail', () => {
   });
 });
 
-test('the empty Favourites tab leads to Home', async () => {
-  await openTab('Favourites', {
-    'GET /favourites': { items: [], nextCursor: null },
-  });
+test.each([
+  [0, 'HomeTab'],
+  [1, 'ArrivalsTab'],
+])(
+  'with %i shops, the empty Favourites tab leads to %s',
+  async (shopCount, expectedRoute) => {
+    await openTab('Favourites', {
+      'GET /home': {
+        shops: Array(shopCount).fill({ ...SHOP, memberships: [] }),
+      },
+      'GET /favourites': { items: [], nextCursor: null },
+    });
 
-  await pressButton('Browse my shops');
+    await pressButton('Browse my shops');
 
-  expect(getCurrentRoute().name).toBe('HomeTab');
-});
+    expect(getCurrentRoute().name).toBe(expectedRoute);
+  },
+);

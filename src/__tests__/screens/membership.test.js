@@ -103,6 +103,7 @@ test.each([
 });
 
 test('the customer can call the shop from the passbook', async () => {
+  Linking.openURL.mockResolvedValue(true);
   await renderMembership({});
 
   await pressButton('Call');
