@@ -42,10 +42,11 @@ export const useApiForm = ({
       form.setError(name, { message }, { shouldFocus: true }),
     );
     if (errorFields[error.code]) {
-      form.setError(errorFields[error.code], {
-        message: error.code,
-        apiError: error,
-      });
+      form.setError(
+        errorFields[error.code],
+        { message: error.code, apiError: error },
+        { shouldFocus: true },
+      );
     } else if (fieldErrors.length === 0) {
       setSubmitError(error);
     }

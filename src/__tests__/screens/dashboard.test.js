@@ -87,3 +87,39 @@ test('a collector sees no first steps', async () => {
 
   expect(screen.queryByText('Get your shop ready')).toBeNull();
 });
+
+test('a shop with a scheme and no customers offers to add one', async () => {
+  await openDashboard('owner', {
+    'GET /dashboard': { ...DASHBOARD, hasCustomers: false },
+  });
+
+  await pressButton('Add customer');
+
+  expect(getCurrentRoute().name).toBe('AddCustomer');
+});
+
+describe("with yesterday's rate", () => {
+  const responses = {
+    'GET /dashboard': {
+      ...DASHBOARD,
+      goldRate: { ...DASHBOARD.goldRate, date: '2027-01-07' },
+    },
+  };
+
+  test("a manager is asked to set today's", async () => {
+    await openDashboard('manager', responses);
+
+    expect(
+      screen.getByText('Customers still see the rate of 7 Jan'),
+    ).toBeOnTheScreen();
+  });
+
+  test.each(["Set today's gold rate", '2 requests to join'])(
+    'a collector does not see "%s"',
+    async text => {
+      await openDashboard('collector', responses);
+
+      expect(screen.queryByText(text)).toBeNull();
+    },
+  );
+});

@@ -84,7 +84,7 @@ test.each([
   );
 });
 
-test('an amount that the scheme refuses shows its error at the field', async () => {
+test('an amount that the scheme rejects shows its error at the field', async () => {
   await openForm('collector', {
     [RECORD_ROUTE]: failWithCode('AMOUNT_NOT_INSTALMENT', { instalment: 1000 }),
   });

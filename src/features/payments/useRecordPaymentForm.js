@@ -15,6 +15,7 @@ import { useVerifyAndOpenBills } from './verificationHooks';
 const ERROR_FIELDS = {
   AMOUNT_NOT_INSTALMENT: 'amount',
   AMOUNT_BELOW_MINIMUM: 'amount',
+  CASH_LIMIT_REACHED: 'amount',
   PAYMENT_DATE_OUT_OF_RANGE: 'paymentDate',
 };
 

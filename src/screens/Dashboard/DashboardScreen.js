@@ -1,13 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GoldRateCard } from '../../components/cards/GoldRateCard';
 import { InvitationCards } from '../../components/cards/InvitationCards';
-import {
-  Button,
-  ListCard,
-  ListRow,
-  QueryScreen,
-} from '../../components/common';
+import { Button, QueryScreen } from '../../components/common';
 import { RoleSwitcherSheet } from '../../components/modals/RoleSwitcherSheet';
 import { useAddCustomerAction } from '../../features/customers/customerActions';
 import { useGetDashboardQuery } from '../../features/dashboard/dashboardApi';
@@ -21,9 +15,9 @@ import { CountTiles } from './components/CountTiles';
 import { FirstSteps } from './components/FirstSteps';
 import { LatestPayments } from './components/LatestPayments';
 import { NotificationButton } from './components/NotificationButton';
+import { PendingTasks } from './components/PendingTasks';
 
 export const DashboardScreen = ({ navigation }) => {
-  const { t } = useTranslation();
   const { shopId, shopName } = useStaffRole();
   const isPermitted = usePermissions();
   const query = useGetDashboardQuery({ shopId });
@@ -64,21 +58,8 @@ export const DashboardScreen = ({ navigation }) => {
                 isPermitted('goldRate:write') ? openRateEditor : undefined
               }
             />
+            <PendingTasks dashboard={dashboard} />
             <CountTiles dashboard={dashboard} />
-            {dashboard.joinRequestCount > 0 && (
-              <ListCard>
-                <ListRow
-                  icon="account-plus-outline"
-                  iconTone="gold"
-                  title={t('dashboard.joinRequests', {
-                    count: dashboard.joinRequestCount,
-                  })}
-                  onPress={() =>
-                    navigation.navigate('MembershipList', { status: 'pending' })
-                  }
-                />
-              </ListCard>
-            )}
             <LatestPayments payments={dashboard.latestPayments} />
           </>
         )}

@@ -48,6 +48,7 @@ export const GoldRateEditorScreen = ({ navigation, route }) => {
         <AmountField
           name="rate22k"
           label={t('goldRates.ratePerGram', { purity: '22K' })}
+          autoFocus
           selectTextOnFocus
         />
         <AmountField

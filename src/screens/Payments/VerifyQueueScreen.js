@@ -138,7 +138,10 @@ export const VerifyQueueScreen = () => {
       title={t(isVerifier ? 'payments.queue.title' : 'payments.queue.ownTitle')}
       query={query}
       isScrollable={false}
-      footer={isVerifier && payments.length > 0 && verifyButton}
+      footer={
+        payments.length > 0 &&
+        (isVerifier ? verifyButton : <Button {...recordPaymentAction} />)
+      }
     >
       <PagedList
         query={query}

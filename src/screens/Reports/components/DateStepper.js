@@ -21,6 +21,8 @@ export const DateStepper = ({ date, onChange }) => {
   const { DatePicker } = useAdapters();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const closePicker = () => setIsPickerOpen(false);
+  // No-break spaces make a narrow screen wrap after the weekday.
+  const dateText = formatDate(date, locale).replace(/ /g, '\u00a0');
 
   return (
     <View style={[getInputFrameStyle({}), styles.stepper]}>
@@ -36,7 +38,7 @@ export const DateStepper = ({ date, onChange }) => {
       >
         <Icon name="calendar" size={20} />
         <AppText weight="bold" align="center">
-          {`${formatWeekday(date, locale)}, ${formatDate(date, locale)}`}
+          {`${formatWeekday(date, locale)}, ${dateText}`}
         </AppText>
       </Touchable>
       <IconButton
