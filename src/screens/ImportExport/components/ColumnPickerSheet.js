@@ -1,4 +1,4 @@
-import { Column, Icon, ListRow } from '../../../components/common';
+import { Column, RadioRow } from '../../../components/common';
 import { Sheet } from '../../../components/modals/Sheet';
 
 /** options is a list of { index, header, sample }. */
@@ -11,19 +11,11 @@ export const ColumnPickerSheet = ({
   <Sheet {...sheetProps}>
     <Column role="radiogroup">
       {options.map(({ index, header, sample }) => (
-        <ListRow
+        <RadioRow
           key={String(index)}
-          role="radio"
-          aria-checked={index === selectedIndex}
+          isChecked={index === selectedIndex}
           title={header}
           subtitle={sample}
-          trailing={
-            <Icon
-              name={
-                index === selectedIndex ? 'radiobox-marked' : 'radiobox-blank'
-              }
-            />
-          }
           onPress={() => onSelect(index)}
         />
       ))}
