@@ -1,6 +1,6 @@
 import { queryRows } from './query.js';
 
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 500;
 
 /** Yields the rows of a query in batches, all from one snapshot. Needs a transaction. */
 export async function* queryBatches(client, text, values) {
