@@ -7,10 +7,10 @@ import {
   IconCircle,
   QueryScreen,
 } from '../../components/common';
-import { canPayFromApp } from '../../components/pay/PayNowButton';
 import { colors, spacing } from '../../constants';
 import { getPaymentOutcome } from '../../features/pay/paymentOutcome';
 import { usePolledPayment } from '../../features/pay/usePolledPayment';
+import { canPayFromApp } from '../../features/savings/membershipState';
 import { callPhone } from '../../utils/contactLinks';
 import { PaymentFacts } from './components/PaymentFacts';
 
