@@ -1,4 +1,4 @@
-import { createTestShop } from '../../dev/testing/fixtures.js';
+import { signInToNewShop } from '../support/sceneData.js';
 
 const openCategory =
   category =>
@@ -12,10 +12,7 @@ export default [
   { name: 'audit-log-shop', role: 'owner', openScreen: openCategory('shop') },
   {
     name: 'audit-log-empty',
-    prepareData: async ({ server }) => {
-      const shop = await createTestShop(server);
-      return { shop, user: shop.owner };
-    },
+    prepareData: signInToNewShop,
     openScreen: openCategory('corrections'),
   },
 ];

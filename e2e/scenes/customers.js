@@ -1,14 +1,9 @@
 import { fetchBody } from '../../dev/testing/apiClient.js';
 import { createJoinRequest } from '../../dev/testing/enrolmentFixtures.js';
-import { createTestShop } from '../../dev/testing/fixtures.js';
-
-const createEmptyShop = async ({ server }) => {
-  const shop = await createTestShop(server);
-  return { user: shop.owner, shop };
-};
+import { signInToNewShop } from '../support/sceneData.js';
 
 const createShopWithJoinRequest = async ({ server }) => {
-  const login = await createEmptyShop({ server });
+  const login = await signInToNewShop({ server });
   return { ...login, membership: await createJoinRequest(server, login.shop) };
 };
 
@@ -40,7 +35,7 @@ export default [
   { name: 'customers-list', role: 'owner', openScreen: openCustomers },
   {
     name: 'customers-list-empty',
-    prepareData: createEmptyShop,
+    prepareData: signInToNewShop,
     openScreen: openCustomers,
   },
   {
@@ -77,7 +72,7 @@ export default [
   },
   {
     name: 'customers-dues-empty',
-    prepareData: createEmptyShop,
+    prepareData: signInToNewShop,
     openScreen: openList({ dueStatus: 'overdue' }),
   },
   {

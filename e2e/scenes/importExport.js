@@ -5,13 +5,10 @@ import {
   createShopWithSchemes,
 } from '../../dev/testing/registers.js';
 
-// Scenes run on the real clock, where a start date must be in the past.
-const VALID_CSV = buildCsv()
-  .replaceAll('2026', '2024')
-  .replace('Holder name', 'Remarks');
+const VALID_CSV = buildCsv().replace('Holder name', 'Remarks');
 const INVALID_CSV = VALID_CSV.replace('9000000202', '9.00E+09')
   .replace('Monthly 11', 'Silver 12')
-  .replace('2024-02-20', '02/20/2024');
+  .replace('2026-02-20', '02/20/2026');
 
 const prepareData = async ({ server }) => {
   const shop = await createShopWithSchemes(server);
@@ -77,7 +74,7 @@ export default [
       await pickFile(
         actions,
         buildCsv([
-          `${phone.slice(-4)},Uma,${phone},Gold Weight 11,2024-06-12,6,126000,10.038,`,
+          `${phone.slice(-4)},Uma,${phone},Gold Weight 11,2026-06-12,6,126000,10.038,`,
         ]),
       );
       await pressButton(t('imports.importCount', { count: 1 }));

@@ -2,7 +2,6 @@ import { fetchBody } from '../../dev/testing/apiClient.js';
 import {
   createPendingPayment,
   createTestMembership,
-  createTestShop,
   createVerifiedPayment,
   FLEXIBLE_SCHEME,
   GOLD_SCHEME,
@@ -14,6 +13,7 @@ import {
   sendGatewayEvent,
   startCheckout,
 } from '../../dev/testing/onlinePaymentFixtures.js';
+import { signInToNewShop } from '../support/sceneData.js';
 
 const LONG_NAME = 'Meenakshi Sundaram Venkatasubramanian';
 
@@ -21,11 +21,6 @@ const createOwnerScene = async (server, options) => {
   const membership = await createPayableMembership(server, options);
   const { shop } = membership;
   return { user: shop.owner, shop, membership, membershipId: membership.id };
-};
-
-const prepareNewShop = async ({ server }) => {
-  const shop = await createTestShop(server);
-  return { user: shop.owner, shop };
 };
 
 const findOverdueMembership = async ({ shop }) => {
@@ -78,8 +73,6 @@ const createDetailScene = (name, paymentName, buttonKey) => ({
 });
 
 export default [
-  { name: 'dashboard', role: 'owner' },
-  { name: 'dashboard-new-shop', prepareData: prepareNewShop },
   {
     name: 'record-payment',
     role: 'collector',
@@ -139,12 +132,12 @@ export default [
   },
   {
     name: 'verify-queue-empty',
-    prepareData: prepareNewShop,
+    prepareData: signInToNewShop,
     openScreen: openQueue,
   },
   {
     name: 'verify-queue-new-bills',
-    prepareData: prepareNewShop,
+    prepareData: signInToNewShop,
     openScreen: async actions => {
       const { server, shop, pressButton, pressRadio, t } = actions;
       for (const holderName of [LONG_NAME, 'கௌரி ச']) {

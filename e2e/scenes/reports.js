@@ -1,9 +1,4 @@
-import { createTestShop } from '../../dev/testing/fixtures.js';
-
-const createEmptyShop = async ({ server }) => {
-  const shop = await createTestShop(server);
-  return { user: shop.owner, shop };
-};
+import { signInToNewShop } from '../support/sceneData.js';
 
 const openReports = ({ navigateTo }) => navigateTo('Reports');
 
@@ -21,13 +16,13 @@ export default [
   },
   {
     name: 'reports-empty',
-    prepareData: createEmptyShop,
+    prepareData: signInToNewShop,
     openScreen: openReports,
   },
   { name: 'reports-liability', role: 'owner', openScreen: openLiability },
   {
     name: 'reports-liability-empty',
-    prepareData: createEmptyShop,
+    prepareData: signInToNewShop,
     openScreen: openLiability,
   },
 ];

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { CUSTOMER_LIST_ITEM } from '../../../dev/fakes/responses/customers';
 import {
+  createFakeId,
   createStaffUser,
   MEMBERSHIP,
   MEMBERSHIP_DETAIL,
@@ -147,4 +149,42 @@ test("a manager's own passbook has no corrections in its menu", async () => {
 
   await screen.findByText('Open customer');
   expect(screen.queryByText('Close passbook')).toBeNull();
+});
+
+describe('moving a passbook', () => {
+  const TRANSFER_ROUTE = 'POST /memberships/:id/transfer';
+  const recipient = {
+    ...CUSTOMER_LIST_ITEM,
+    id: createFakeId(77),
+    name: 'Uma',
+  };
+  let fakeApi;
+
+  beforeEach(async () => {
+    ({ fakeApi } = await renderRoute('Membership'));
+    fakeApi.responses[TRANSFER_ROUTE] = MEMBERSHIP_DETAIL;
+    fakeApi.responses['GET /customers'] = {
+      items: [CUSTOMER_LIST_ITEM, recipient],
+      nextCursor: null,
+    };
+    await pressButton('Passbook actions');
+    await pressButton('Move to another customer');
+  });
+
+  test('sends the chosen customer and the reason', async () => {
+    await pressButton('Uma');
+    await fillField('Reason', 'New number');
+    await pressDialogButton('Move');
+
+    expect((await waitForRequest(fakeApi, TRANSFER_ROUTE)).body).toEqual({
+      customerId: recipient.id,
+      reason: 'New number',
+    });
+  });
+
+  test('to its own customer opens no dialog', async () => {
+    await pressButton('Meena S');
+
+    expect(screen.queryByTestId('dialog')).toBeNull();
+  });
 });

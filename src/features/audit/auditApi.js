@@ -2,11 +2,11 @@ import { api, definePagedQuery } from '../../store/api';
 
 const auditApi = api.injectEndpoints({
   endpoints: build => ({
-    listAuditEvents: definePagedQuery(build, {
+    getAuditEvents: definePagedQuery(build, {
       url: '/audit-events',
       providesTags: ['Membership', 'Payment'],
     }),
   }),
 });
 
-export const { useListAuditEventsInfiniteQuery } = auditApi;
+export const { useGetAuditEventsInfiniteQuery } = auditApi;

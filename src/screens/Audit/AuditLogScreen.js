@@ -2,7 +2,7 @@ import { AUDIT_CATEGORIES } from '@ponthuli/domain/auditCategories.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList, Screen, SegmentedControl } from '../../components/common';
-import { useListAuditEventsInfiniteQuery } from '../../features/audit/auditApi';
+import { useGetAuditEventsInfiniteQuery } from '../../features/audit/auditApi';
 import { useStaffRole } from '../../features/session/sessionHooks';
 import { AuditEventCard } from './components/AuditEventCard';
 
@@ -14,7 +14,7 @@ export const AuditLogScreen = () => {
   const { t } = useTranslation();
   const { shopId } = useStaffRole();
   const [category, setCategory] = useState('all');
-  const query = useListAuditEventsInfiniteQuery(
+  const query = useGetAuditEventsInfiniteQuery(
     category === 'all' ? { shopId } : { shopId, category },
   );
 

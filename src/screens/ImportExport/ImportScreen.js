@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Screen } from '../../components/common';
+import { useViewCustomersAction } from '../../features/customers/customerActions';
 import { useRegisterImport } from '../../features/importExport/useRegisterImport';
 import { ImportButton } from './components/ImportButton';
 import { ImportFileCard } from './components/ImportFileCard';
@@ -7,8 +8,9 @@ import { ImportIntro } from './components/ImportIntro';
 import { ImportPreview } from './components/ImportPreview';
 import { ImportTotalsCard } from './components/ImportTotalsCard';
 
-export const ImportScreen = ({ navigation }) => {
+export const ImportScreen = () => {
   const { t } = useTranslation();
+  const viewCustomersAction = useViewCustomersAction();
   const registerImport = useRegisterImport();
   const { file, result, isDryRun, isUploading, pickFile } = registerImport;
 
@@ -16,12 +18,7 @@ export const ImportScreen = ({ navigation }) => {
     return (
       <Screen
         title={t('imports.title')}
-        footer={
-          <Button
-            label={t('common.done')}
-            onPress={() => navigation.goBack()}
-          />
-        }
+        footer={<Button {...viewCustomersAction} />}
       >
         <EmptyState
           icon="check"

@@ -12,12 +12,15 @@ import {
   ListCard,
   ListRow,
   Notice,
+  SectionHeading,
 } from '../../../components/common';
 import { colors } from '../../../constants';
+import { useLocale } from '../../../hooks/useLocale';
 import { ColumnPickerSheet } from './ColumnPickerSheet';
 
 export const ColumnMappingList = ({ fileColumns, columnMapping, onChange }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const [editedColumn, setEditedColumn] = useState(null);
   const options = fileColumns.map(({ index, header, sample }) => ({
     index,
@@ -57,9 +60,7 @@ export const ColumnMappingList = ({ fileColumns, columnMapping, onChange }) => {
   return (
     <>
       <Column>
-        <AppText role="heading" variant="heading">
-          {t('imports.columnsTitle')}
-        </AppText>
+        <SectionHeading>{t('imports.columnsTitle')}</SectionHeading>
         <AppText color={colors.textSecondary}>
           {t('imports.columnsHelp')}
         </AppText>
@@ -76,7 +77,7 @@ export const ColumnMappingList = ({ fileColumns, columnMapping, onChange }) => {
         {IMPORT_COLUMNS.map(column => (
           <ListRow
             key={column}
-            title={getColumnLabel(column, i18n.language)}
+            title={getColumnLabel(column, locale)}
             onPress={() => setEditedColumn(column)}
             {...getRowProps(column)}
           />
@@ -84,7 +85,7 @@ export const ColumnMappingList = ({ fileColumns, columnMapping, onChange }) => {
       </ListCard>
       {editedColumn && (
         <ColumnPickerSheet
-          title={getColumnLabel(editedColumn, i18n.language)}
+          title={getColumnLabel(editedColumn, locale)}
           options={[
             ...options,
             { index: null, header: t('imports.notInFile') },

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
+  Caption,
   Card,
   Column,
   IconButton,
@@ -28,9 +29,7 @@ export const ImportFileCard = ({
         <Column fill>
           <AppText variant="label">{file.name}</AppText>
           {sheetName ? (
-            <AppText variant="caption" color={colors.textSecondary}>
-              {t('imports.sheetName', { sheetName })}
-            </AppText>
+            <Caption>{t('imports.sheetName', { sheetName })}</Caption>
           ) : null}
         </Column>
         {!isUploading && (

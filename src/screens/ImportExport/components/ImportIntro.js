@@ -4,9 +4,11 @@ import { StyleSheet } from 'react-native';
 import {
   AppText,
   Button,
+  Caption,
   Icon,
   ListCard,
   ListRow,
+  SectionHeading,
   Touchable,
 } from '../../../components/common';
 import { colors, radii, spacing } from '../../../constants';
@@ -38,13 +40,9 @@ export const ImportIntro = ({ onPickFile }) => {
           {t('imports.introTitle')}
         </AppText>
         <AppText align="center">{t('imports.introHelp')}</AppText>
-        <AppText variant="caption" color={colors.textSecondary} align="center">
-          {t('imports.limits')}
-        </AppText>
+        <Caption align="center">{t('imports.limits')}</Caption>
       </Touchable>
-      <AppText role="heading" variant="heading">
-        {t('imports.beforeYouStart')}
-      </AppText>
+      <SectionHeading>{t('imports.beforeYouStart')}</SectionHeading>
       <ListCard>
         <ListRow
           icon="piggy-bank-outline"

@@ -4,9 +4,11 @@ import { getColumnLabel } from '@ponthuli/domain/sheets.js';
 import { useTranslation } from 'react-i18next';
 import { AppText, Column, HeroCard, Row } from '../../../components/common';
 import { colors } from '../../../constants';
+import { useLocale } from '../../../hooks/useLocale';
 
 export const ImportTotalsCard = ({ totals }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const figures = [
     {
       column: 'paidTotal',
@@ -15,7 +17,7 @@ export const ImportTotalsCard = ({ totals }) => {
     },
     {
       column: 'grams',
-      text: formatGrams(totals.gramsAccrued, i18n.language),
+      text: formatGrams(totals.gramsAccrued, locale),
       color: colors.gold,
     },
   ];
@@ -32,7 +34,7 @@ export const ImportTotalsCard = ({ totals }) => {
         {figures.map(({ column, text, color }) => (
           <Column key={column} accessible>
             <AppText variant="caption" color={colors.textOnTeal}>
-              {getColumnLabel(column, i18n.language)}
+              {getColumnLabel(column, locale)}
             </AppText>
             <AppText variant="title" color={color}>
               {text}

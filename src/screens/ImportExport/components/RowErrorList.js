@@ -3,44 +3,37 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
-  Badge,
   Button,
-  Column,
   ListCard,
   ListRow,
   Notice,
-  Row,
 } from '../../../components/common';
 import { colors } from '../../../constants';
+import { useLocale } from '../../../hooks/useLocale';
 
 const PAGE_SIZE = 10;
 
 const RowError = ({ rowNumber, column, code, value, ...details }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   return (
     <ListRow
       title={t(column ? 'imports.rowWithColumn' : 'imports.row', {
         rowNumber,
-        label: getColumnLabel(column, i18n.language),
+        label: getColumnLabel(column, locale),
       })}
+      badge={value ? { tone: 'error', label: value } : null}
     >
-      <Column gap="xs">
-        <AppText color={colors.textSecondary}>
-          {t(
-            [
-              `imports.rowErrors.${code}`,
-              `validation.${code}`,
-              'validation.INVALID_VALUE',
-            ],
-            details,
-          )}
-        </AppText>
-        {value ? (
-          <Row>
-            <Badge tone="error" label={value} />
-          </Row>
-        ) : null}
-      </Column>
+      <AppText color={colors.textSecondary}>
+        {t(
+          [
+            `imports.rowErrors.${code}`,
+            `validation.${code}`,
+            'validation.INVALID_VALUE',
+          ],
+          details,
+        )}
+      </AppText>
     </ListRow>
   );
 };
