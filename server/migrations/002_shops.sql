@@ -14,6 +14,7 @@ CREATE TABLE shops (
   created_at timestamptz NOT NULL,
   archived_at timestamptz
 );
+CREATE INDEX shops_owner_index ON shops (owner_id);
 
 CREATE TABLE staff_roles (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

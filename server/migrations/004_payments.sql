@@ -26,7 +26,7 @@ CREATE TABLE payments (
   verified_at timestamptz,
   CHECK ((verified_at IS NOT NULL) = (status IN ('verified', 'reversed')))
 );
-CREATE INDEX payments_membership_index ON payments (membership_id);
+CREATE INDEX payments_membership_index ON payments (membership_id, payment_date, sort_key);
 CREATE INDEX payments_shop_date_index ON payments (shop_id, payment_date, sort_key);
 CREATE INDEX payments_pending_index ON payments (shop_id, payment_date, sort_key)
   WHERE status = 'pending';

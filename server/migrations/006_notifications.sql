@@ -41,3 +41,4 @@ CREATE INDEX memberships_maturity_notice_index ON memberships (sort_key) WHERE s
 
 CREATE INDEX users_erasure_index ON users (deletion_requested_at)
   WHERE deletion_requested_at IS NOT NULL AND erased_at IS NULL;
+CREATE INDEX users_deletion_index ON users (id) WHERE deletion_requested_at IS NOT NULL;

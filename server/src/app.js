@@ -1,3 +1,4 @@
+import { constants as zlibConstants } from 'node:zlib';
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
@@ -6,6 +7,13 @@ import { handleError } from './middleware/handleError.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
 import { requireHttps } from './middleware/requireHttps.js';
 import { createApiRouter } from './routes.js';
+
+const COMPRESSION_OPTIONS = {
+  // A smaller body fits TCP's initial congestion window, so it would not arrive sooner.
+  threshold: '14kb',
+  level: zlibConstants.Z_BEST_SPEED,
+  brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
+};
 
 /**
  * context is { config, pool, logger, clock, smsSender, paymentGateway?, pushSender? }.
@@ -20,7 +28,7 @@ export const createApp = context => {
   if (context.config.trustedProxies.length > 0) {
     app.use(requireHttps);
   }
-  app.use(compression());
+  app.use(compression(COMPRESSION_OPTIONS));
   app.use(createApiRouter(context));
   app.use(request => {
     throw new ApiError(

@@ -34,6 +34,7 @@ export const createPageSchema = (cursorSchema = sortKeySchema) =>
  * row's sort value (a JSON array if there are several) as `cursor`.
  */
 export const buildPage = (rows, limit) => ({
-  items: rows.slice(0, limit).map(({ cursor, ...item }) => item),
+  // JSON omits an undefined property. Removing it with a rest pattern is many times slower.
+  items: rows.slice(0, limit).map(row => ({ ...row, cursor: undefined })),
   nextCursor: rows.length > limit ? encodeCursor(rows[limit - 1].cursor) : null,
 });

@@ -13,7 +13,14 @@ export default {
   'POST /auth/sign-out-others': null,
   'GET /me': USER,
   'PATCH /me': USER,
-  'GET /home': { shops: [{ ...SHOP, memberships: [MEMBERSHIP] }] },
+  'GET /home': {
+    shops: [
+      {
+        ...SHOP,
+        memberships: [{ ...MEMBERSHIP, createdAt: '2026-09-04T05:30:00.000Z' }],
+      },
+    ],
+  },
   'GET /shops/:id': { ...SHOP, schemes: [SCHEME] },
   'GET /memberships/:id': MEMBERSHIP_DETAIL,
 };

@@ -5,8 +5,8 @@ import {
 } from '@ponthuli/domain/permissions.js';
 import { ApiError, requireRow } from '../../ApiError.js';
 import {
-  findMembershipShop,
-  findPaymentShop,
+  findMembershipAccess,
+  findPaymentAccess,
   findShopAccess,
 } from './accessQueries.js';
 
@@ -19,12 +19,7 @@ export const assertShopNotArchived = ({ id, archivedAt }) => {
   }
 };
 
-/** Authorizes a staff action. Returns the actor, { userId, shopId, role }, that use cases take. */
-export const requirePermission = async (db, user, shopId, permission) => {
-  const { role, archivedAt } = requireRow(
-    await findShopAccess(db, user.id, shopId),
-    `shopId=${shopId}`,
-  );
+const authorizeAccess = (user, { shopId, role, archivedAt }, permission) => {
   if (!role) {
     throw new ApiError(
       'NO_SHOP_ACCESS',
@@ -44,17 +39,28 @@ export const requirePermission = async (db, user, shopId, permission) => {
   return { userId: user.id, shopId, role };
 };
 
+/** Authorizes a staff action. Returns the actor, { userId, shopId, role }, that use cases take. */
+export const requirePermission = async (db, user, shopId, permission) => {
+  const access = await findShopAccess(db, user.id, shopId);
+  return authorizeAccess(
+    user,
+    requireRow(access, `shopId=${shopId}`),
+    permission,
+  );
+};
+
 export const requireMembershipPermission = async (
   db,
   user,
   membershipId,
   permission,
 ) => {
-  const { shopId } = requireRow(
-    await findMembershipShop(db, membershipId),
-    `membershipId=${membershipId}`,
+  const access = await findMembershipAccess(db, user.id, membershipId);
+  return authorizeAccess(
+    user,
+    requireRow(access, `membershipId=${membershipId}`),
+    permission,
   );
-  return requirePermission(db, user, shopId, permission);
 };
 
 export const requirePaymentPermission = async (
@@ -63,11 +69,12 @@ export const requirePaymentPermission = async (
   paymentId,
   permission,
 ) => {
-  const { shopId } = requireRow(
-    await findPaymentShop(db, paymentId),
-    `paymentId=${paymentId}`,
+  const access = await findPaymentAccess(db, user.id, paymentId);
+  return authorizeAccess(
+    user,
+    requireRow(access, `paymentId=${paymentId}`),
+    permission,
   );
-  return requirePermission(db, user, shopId, permission);
 };
 
 /** Authorizes reading a membership, payment or bill. */

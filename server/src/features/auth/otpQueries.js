@@ -1,19 +1,24 @@
 import { queryRow, queryRows } from '../../db/query.js';
 
+const CHALLENGE_COLUMNS =
+  'phone, code_hash, expires_at, failed_attempt_count, locked_until';
+
 export const lockClientIp = (client, clientIp) =>
   queryRow(client, 'SELECT pg_advisory_xact_lock(hashtext($1))', [clientIp]);
 
 export const lockChallenge = (client, phone) =>
-  queryRow(client, 'SELECT * FROM otp_challenges WHERE phone = $1 FOR UPDATE', [
-    phone,
-  ]);
+  queryRow(
+    client,
+    `SELECT ${CHALLENGE_COLUMNS} FROM otp_challenges WHERE phone = $1 FOR UPDATE`,
+    [phone],
+  );
 
 export const lockOrCreateChallenge = (client, phone) =>
   queryRow(
     client,
     `INSERT INTO otp_challenges (phone) VALUES ($1)
      ON CONFLICT (phone) DO UPDATE SET phone = excluded.phone
-     RETURNING *`,
+     RETURNING ${CHALLENGE_COLUMNS}`,
     [phone],
   );
 

@@ -1,17 +1,20 @@
 import { FUNDED_STATUSES, OPEN_STATUSES } from '@ponthuli/domain/schedule.js';
 import { queryRow, queryRows } from '../../db/query.js';
 
+// Probes the small users_deletion_index instead of reading each recipient's row.
+const buildNotDeletedCondition = userIdColumn =>
+  `NOT EXISTS (SELECT FROM users WHERE id = ${userIdColumn} AND deletion_requested_at IS NOT NULL)`;
+
 // An open membership puts a removed shop back on the customer's Home.
 const CUSTOMER_RECIPIENTS_SQL = `
-  SELECT c.user_id FROM shop_customers c JOIN users u ON u.id = c.user_id
-  WHERE c.shop_id = $1 AND u.deletion_requested_at IS NULL AND (NOT c.is_removed OR EXISTS (
+  SELECT c.user_id FROM shop_customers c
+  WHERE c.shop_id = $1 AND ${buildNotDeletedCondition('c.user_id')} AND (NOT c.is_removed OR EXISTS (
     SELECT FROM memberships
     WHERE customer_id = c.user_id AND shop_id = $1 AND status = ANY($2)))`;
 
 const SCHEME_RECIPIENTS_SQL = `
-  SELECT DISTINCT m.scheme_id, u.id AS user_id
-  FROM memberships m JOIN users u ON u.id = m.customer_id
-  WHERE m.shop_id = $1 AND m.status = ANY($2) AND u.deletion_requested_at IS NULL`;
+  SELECT DISTINCT m.scheme_id, m.customer_id AS user_id FROM memberships m
+  WHERE m.shop_id = $1 AND m.status = ANY($2) AND ${buildNotDeletedCondition('m.customer_id')}`;
 
 export const listCustomerRecipients = (db, shopId) =>
   queryRows(db, CUSTOMER_RECIPIENTS_SQL, [shopId, OPEN_STATUSES]);
@@ -37,7 +40,7 @@ export const listSchemesWithRecipients = (db, shopId) =>
     db,
     `SELECT s.id, s.name, count(*) AS recipient_count
      FROM (${SCHEME_RECIPIENTS_SQL}) recipient JOIN schemes s ON s.id = recipient.scheme_id
-     GROUP BY s.id ORDER BY s.sort_key`,
+     WHERE s.shop_id = $1 GROUP BY s.id ORDER BY s.sort_key`,
     [shopId, FUNDED_STATUSES],
   );
 

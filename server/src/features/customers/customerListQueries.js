@@ -2,10 +2,10 @@ import { createTextSchema, idSchema } from '@ponthuli/domain/schemas/fields.js';
 import { z } from 'zod';
 import { queryRows } from '../../db/query.js';
 import { createQueryValues } from '../../db/queryValues.js';
+import { buildKeyLookup, joinConditions } from '../../db/sqlFragments.js';
 import { buildPage, createPageSchema } from '../../pagination.js';
 import {
   buildCustomerSearchQuery,
-  buildKeyLookup,
   searchPageSchema,
 } from '../search/searchQueries.js';
 import { CUSTOMER_COLUMNS } from './customerQueries.js';
@@ -13,7 +13,7 @@ import { CUSTOMER_COLUMNS } from './customerQueries.js';
 const SORT_NAME = 'lower(c.name COLLATE "C")';
 
 const SUMMARY_JOINS = `
-  JOIN users u ON u.id = c.user_id
+  CROSS JOIN LATERAL ${buildKeyLookup('users', 'id = c.user_id')} u
   CROSS JOIN LATERAL (
     SELECT coalesce(array_agg(passbook_number ORDER BY sort_key), '{}') AS passbook_numbers,
       min(next_due_date) AS next_due_date,
@@ -29,18 +29,24 @@ const namePageSchema = createPageSchema(
 export const getCustomerPageSchema = ({ search }) =>
   search ? searchPageSchema : namePageSchema;
 
-const listCustomersByName = (db, { shopId, cursor = [null, null], limit }) =>
-  queryRows(
+const listCustomersByName = (db, { shopId, cursor, limit }) => {
+  const { values, addValue } = createQueryValues();
+  const condition = joinConditions([
+    `c.shop_id = ${addValue(shopId)}`,
+    cursor &&
+      `(${SORT_NAME}, c.user_id) > (${cursor.map(addValue).join(', ')})`,
+  ]);
+  return queryRows(
     db,
     `SELECT ${CUSTOMER_COLUMNS}, summary.*, json_build_array(${SORT_NAME}, c.user_id) AS cursor
      FROM (
-       SELECT * FROM shop_customers c
-       WHERE c.shop_id = $1 AND ($3::text IS NULL OR (${SORT_NAME}, c.user_id) > ($3, $4))
-       ORDER BY ${SORT_NAME}, c.user_id LIMIT $2
+       SELECT * FROM shop_customers c WHERE ${condition}
+       ORDER BY ${SORT_NAME}, c.user_id LIMIT ${addValue(limit + 1)}
      ) c ${SUMMARY_JOINS}
      ORDER BY ${SORT_NAME}, c.user_id`,
-    [shopId, limit + 1, ...cursor],
+    values,
   );
+};
 
 const searchCustomers = (db, page) => {
   const { values, addValue } = createQueryValues();

@@ -1,5 +1,7 @@
 import { requireRow } from '../../ApiError.js';
 import { queryRow, queryRows } from '../../db/query.js';
+import { createQueryValues } from '../../db/queryValues.js';
+import { joinConditions } from '../../db/sqlFragments.js';
 
 // These fragments take the reader's user id in $1 and today's date in $2.
 export const DESIGN_TABLES = 'designs d JOIN shops s ON s.id = d.shop_id';
@@ -25,23 +27,22 @@ export const getDesign = async (db, reader, designId) =>
     `designId=${designId}`,
   );
 
-export const listDesigns = (db, reader, filters) =>
-  queryRows(
+export const listDesigns = (db, reader, filters) => {
+  const { shopId, kind, includeUnpublished, cursor, limit } = filters;
+  const { values, addValue } = createQueryValues([reader.userId, reader.today]);
+  const condition = joinConditions([
+    `d.shop_id = ${addValue(shopId)}`,
+    kind && `d.kind = ${addValue(kind)}`,
+    !includeUnpublished && IS_PUBLISHED,
+    cursor !== undefined && `d.sort_key < ${addValue(cursor)}`,
+  ]);
+  return queryRows(
     db,
     `SELECT ${DESIGN_COLUMNS}, d.sort_key AS cursor FROM ${DESIGN_TABLES}
-     WHERE d.shop_id = $3 AND ($4::text IS NULL OR d.kind = $4) AND ($5 OR ${IS_PUBLISHED})
-       AND ($6::bigint IS NULL OR d.sort_key < $6)
-     ORDER BY d.sort_key DESC LIMIT $7`,
-    [
-      reader.userId,
-      reader.today,
-      filters.shopId,
-      filters.kind,
-      filters.includeUnpublished,
-      filters.cursor,
-      filters.limit + 1,
-    ],
+     WHERE ${condition} ORDER BY d.sort_key DESC LIMIT ${addValue(limit + 1)}`,
+    values,
   );
+};
 
 export const lockDesign = (client, designId) =>
   queryRows(client, 'SELECT FROM designs WHERE id = $1 FOR NO KEY UPDATE', [

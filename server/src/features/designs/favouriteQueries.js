@@ -5,12 +5,16 @@ import {
   IS_PUBLISHED,
 } from './designQueries.js';
 
-export const listFavourites = (db, reader, { cursor, limit }) =>
+export const listFavourites = (
+  db,
+  reader,
+  { cursor = Number.MAX_SAFE_INTEGER, limit },
+) =>
   queryRows(
     db,
     `SELECT ${DESIGN_COLUMNS}, f.sort_key AS cursor
      FROM ${DESIGN_TABLES} JOIN favourites f ON f.design_id = d.id
-     WHERE f.user_id = $1 AND ${IS_PUBLISHED} AND ($3::bigint IS NULL OR f.sort_key < $3)
+     WHERE f.user_id = $1 AND ${IS_PUBLISHED} AND f.sort_key < $3
      ORDER BY f.sort_key DESC LIMIT $4`,
     [reader.userId, reader.today, cursor, limit + 1],
   );

@@ -1,4 +1,5 @@
 import { queryRows } from '../../db/query.js';
+import { buildUpdateValues } from '../../db/queryValues.js';
 
 /** Adds each membership's payments to its opening balance. */
 export const sumBalances = (client, membershipIds) =>
@@ -26,14 +27,12 @@ export const sumBalances = (client, membershipIds) =>
 export const updateBalances = (client, balances) =>
   queryRows(
     client,
-    `UPDATE memberships m SET status = b.status, paid_total = b."paidTotal",
-       grams_accrued = b."gramsAccrued", instalments_paid = b."instalmentsPaid",
-       instalments_pending = b."instalmentsPending", last_paid_amount = b."lastPaidAmount",
-       next_due_date = b."nextDueDate", maturity_date = b."maturityDate"
-     FROM json_to_recordset($1) AS b (
-       id uuid, status text, "paidTotal" numeric, "gramsAccrued" numeric,
-       "instalmentsPaid" integer, "instalmentsPending" integer, "lastPaidAmount" numeric,
-       "nextDueDate" date, "maturityDate" date)
-     WHERE m.id = b.id`,
-    [JSON.stringify(balances)],
+    `UPDATE memberships SET (status, paid_total, grams_accrued, instalments_paid,
+       instalments_pending, last_paid_amount, next_due_date, maturity_date) = (
+       SELECT * FROM jsonb_to_record($2::jsonb -> id::text) AS balance (
+         status text, "paidTotal" numeric, "gramsAccrued" numeric, "instalmentsPaid" integer,
+         "instalmentsPending" integer, "lastPaidAmount" numeric, "nextDueDate" date,
+         "maturityDate" date))
+     WHERE id = ANY($1)`,
+    buildUpdateValues(balances),
   );

@@ -2,6 +2,7 @@ import { dateSchema } from '@ponthuli/domain/schemas/fields.js';
 import { z } from 'zod';
 import { queryRows } from '../../db/query.js';
 import { createQueryValues } from '../../db/queryValues.js';
+import { buildKeyLookup, joinConditions } from '../../db/sqlFragments.js';
 import {
   buildPage,
   createPageSchema,
@@ -46,18 +47,20 @@ const buildColumns = (addValue, { defaultLocale }) => `
   ${MEMBERSHIP_COLUMNS}, u.phone AS customer_phone,
   CASE WHEN u.name IS NULL THEN ${addValue(defaultLocale)} ELSE u.locale END AS customer_locale`;
 
+const CUSTOMER_JOIN = `CROSS JOIN LATERAL ${buildKeyLookup('users', 'id = m.customer_id')} u`;
+
 const buildFilterCondition = (
   addValue,
   { shopId, customerId, status, dueStatus, today },
 ) =>
-  [
+  joinConditions([
     `m.shop_id = ${addValue(shopId)}`,
     customerId && `m.customer_id = ${addValue(customerId)}`,
     status && `m.status = ${addValue(status)}`,
+    // Repeats the predicate of memberships_status_index, so that the plan can use it.
+    status && status !== 'active' && "m.status <> 'active'",
     dueStatus && buildDueConditions(addValue(today))[dueStatus],
-  ]
-    .filter(Boolean)
-    .join(' AND ');
+  ]);
 
 const listSortedMemberships = (db, page) => {
   const { values, addValue } = createQueryValues();
@@ -68,7 +71,7 @@ const listSortedMemberships = (db, page) => {
   return queryRows(
     db,
     `SELECT ${buildColumns(addValue, page)}, json_build_array(${columns}) AS cursor
-     FROM memberships m JOIN users u ON u.id = m.customer_id
+     FROM memberships m ${CUSTOMER_JOIN}
      WHERE ${buildFilterCondition(addValue, page)} AND ${cursorCondition}
      ORDER BY ${orderBy} LIMIT ${addValue(page.limit + 1)}`,
     values,
@@ -82,7 +85,7 @@ const searchMemberships = (db, page) => {
     db,
     `SELECT ${buildColumns(addValue, page)}, matches.cursor
      FROM (${buildMembershipSearchQuery(addValue, page, condition)}) matches
-     JOIN memberships m ON m.id = matches.id JOIN users u ON u.id = m.customer_id
+     CROSS JOIN LATERAL ${buildKeyLookup('memberships', 'id = matches.id')} m ${CUSTOMER_JOIN}
      ORDER BY matches.position`,
     values,
   );

@@ -23,7 +23,8 @@ export const getMembership = async (db, membershipId) =>
 export const listCustomerMemberships = (db, customerId) =>
   queryRows(
     db,
-    `SELECT ${MEMBERSHIP_COLUMNS} FROM memberships m WHERE m.customer_id = $1 ORDER BY m.sort_key`,
+    `SELECT ${MEMBERSHIP_COLUMNS}, m.created_at FROM memberships m
+     WHERE m.customer_id = $1 ORDER BY m.sort_key`,
     [customerId],
   );
 

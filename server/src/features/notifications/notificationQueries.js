@@ -1,8 +1,9 @@
 import { queryRow, queryRows } from '../../db/query.js';
+import { buildKeyLookup } from '../../db/sqlFragments.js';
 
 export const NOTIFICATION_TABLES = `notifications n
   JOIN shops s ON s.id = n.shop_id
-  LEFT JOIN broadcasts b ON b.id = n.broadcast_id`;
+  LEFT JOIN LATERAL ${buildKeyLookup('broadcasts', 'id = n.broadcast_id')} b ON true`;
 
 export const NOTIFICATION_COLUMNS = `
   n.id, n.user_id, n.shop_id, s.name AS shop_name, n.type, n.read, n.created_at,
@@ -30,11 +31,15 @@ export const insertNotifications = (
     [JSON.stringify(notifications), createdAt, isPushEnabled],
   );
 
-export const listUserNotifications = (db, userId, { cursor, limit }) =>
+export const listUserNotifications = (
+  db,
+  userId,
+  { cursor = Number.MAX_SAFE_INTEGER, limit },
+) =>
   queryRows(
     db,
     `SELECT ${NOTIFICATION_COLUMNS}, n.sort_key AS cursor FROM ${NOTIFICATION_TABLES}
-     WHERE n.user_id = $1 AND ($2::bigint IS NULL OR n.sort_key < $2)
+     WHERE n.user_id = $1 AND n.sort_key < $2
      ORDER BY n.sort_key DESC LIMIT $3`,
     [userId, cursor, limit + 1],
   );

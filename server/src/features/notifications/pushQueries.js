@@ -1,4 +1,5 @@
 import { queryRows } from '../../db/query.js';
+import { buildKeyLookup } from '../../db/sqlFragments.js';
 import {
   NOTIFICATION_COLUMNS,
   NOTIFICATION_TABLES,
@@ -9,7 +10,7 @@ export const listPendingPushes = (db, notificationIds) =>
   queryRows(
     db,
     `SELECT ${NOTIFICATION_COLUMNS}, u.push_token, u.locale
-     FROM ${NOTIFICATION_TABLES} JOIN users u ON u.id = n.user_id
+     FROM ${NOTIFICATION_TABLES} CROSS JOIN LATERAL ${buildKeyLookup('users', 'id = n.user_id')} u
      WHERE n.id = ANY($1) AND n.is_push_pending AND u.push_token IS NOT NULL
      ORDER BY n.sort_key`,
     [notificationIds],

@@ -1,4 +1,5 @@
 import { queryRow, queryRows } from '../../db/query.js';
+import { buildKeyLookup } from '../../db/sqlFragments.js';
 
 /** Keeps the first order if two requests with one idempotency key each created one. */
 export const saveOrder = (db, paymentId, { orderId, checkoutUrl }) =>
@@ -52,7 +53,7 @@ export const markPaymentFailed = (client, paymentId) =>
 export const findPendingCustomerUpiPayment = (client, membershipId) =>
   queryRow(
     client,
-    `SELECT id FROM payments
-     WHERE membership_id = $1 AND status = 'pending' AND mode = 'upiManual' AND is_paid_by_customer`,
+    `SELECT id FROM ${buildKeyLookup('payments', 'membership_id = $1')} p
+     WHERE status = 'pending' AND mode = 'upiManual' AND is_paid_by_customer`,
     [membershipId],
   );

@@ -27,10 +27,11 @@ export const summarizeVerifyQueue = async (db, actor) => {
   };
 };
 
+/** Only the first page has the summary. */
 export const getVerifyQueue = async (db, actor, filters) => {
   const [page, summary] = await Promise.all([
     getPendingPaymentPage(db, { ...filters, ...getActorFilters(actor) }),
-    summarizeVerifyQueue(db, actor),
+    filters.cursor ? null : summarizeVerifyQueue(db, actor),
   ]);
   return { ...page, summary };
 };

@@ -16,10 +16,10 @@ export const FLAGS_COLUMN = `
       WHERE other.shop_id = p.shop_id AND other.reference IS NOT NULL
         AND lower(other.reference) = lower(p.reference) AND ${IS_OTHER_ENTRY}
     ) THEN 'repeatedReference' END,
-    CASE WHEN p.payment_date IN (
-      SELECT other.payment_date FROM payments other
-      WHERE other.membership_id = p.membership_id AND other.sort_key < p.sort_key
-        AND ${IS_OTHER_ENTRY}
+    CASE WHEN EXISTS (
+      SELECT FROM payments other
+      WHERE other.membership_id = p.membership_id AND other.payment_date = p.payment_date
+        AND other.sort_key < p.sort_key AND ${IS_OTHER_ENTRY}
     ) THEN 'secondEntry' END,
     CASE WHEN p.rate_at_payment <> (
       SELECT rate_22k FROM gold_rates WHERE shop_id = p.shop_id AND date = p.payment_date

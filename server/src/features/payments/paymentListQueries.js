@@ -1,38 +1,53 @@
 import { queryRows } from '../../db/query.js';
+import { createQueryValues } from '../../db/queryValues.js';
+import { joinConditions } from '../../db/sqlFragments.js';
 import { buildPage } from '../../pagination.js';
 import { FLAGS_COLUMN } from './paymentFlagQueries.js';
 import { PAYMENT_COLUMNS, PAYMENT_TABLES } from './paymentQueries.js';
 
+const IS_UNSUCCESSFUL = "p.status IN ('rejected', 'failed', 'reversed')";
+
+// A plan can use a partial index only if the statement's text implies its predicate.
+const buildStatusCondition = (addValue, status) => {
+  switch (status) {
+    case 'pending':
+      return "p.status = 'pending'";
+    case 'verified':
+      return "p.status = 'verified'";
+    default:
+      return `p.status = ${addValue(status)} AND ${IS_UNSUCCESSFUL}`;
+  }
+};
+
+const buildFilterCondition = (addValue, filters) => {
+  const { shopId, status, recordedBy, date, mode, schemeId } = filters;
+  const { isPaidByCustomer, pendingRecordedBy, cursor } = filters;
+  const buildRecorderCondition = userId =>
+    `(p.recorded_by = ${addValue(userId)} AND NOT p.is_paid_by_customer)`;
+  return joinConditions([
+    `p.shop_id = ${addValue(shopId)}`,
+    status && buildStatusCondition(addValue, status),
+    recordedBy && buildRecorderCondition(recordedBy),
+    date && `p.payment_date = ${addValue(date)}`,
+    mode && `p.mode = ${addValue(mode)}`,
+    schemeId && `m.scheme_id = ${addValue(schemeId)}`,
+    isPaidByCustomer !== undefined &&
+      `p.is_paid_by_customer = ${addValue(isPaidByCustomer)}`,
+    pendingRecordedBy &&
+      `(p.status <> 'pending' OR ${buildRecorderCondition(pendingRecordedBy)})`,
+    cursor &&
+      `(p.payment_date, p.sort_key) < (${cursor.map(addValue).join(', ')})`,
+  ]);
+};
+
 const queryPaymentPage = async (db, columns, filters) => {
-  const [cursorDate, cursorSortKey] = filters.cursor ?? [];
+  const { values, addValue } = createQueryValues();
   const rows = await queryRows(
     db,
     `SELECT ${columns}, json_build_array(p.payment_date, p.sort_key) AS cursor
-     FROM ${PAYMENT_TABLES}
-     WHERE p.shop_id = $1
-       AND ($2::text IS NULL OR p.status = $2)
-       AND ($3::uuid IS NULL OR (p.recorded_by = $3 AND NOT p.is_paid_by_customer))
-       AND ($4::date IS NULL OR p.payment_date = $4)
-       AND ($5::text IS NULL OR p.mode = $5)
-       AND ($6::uuid IS NULL OR m.scheme_id = $6)
-       AND ($7::boolean IS NULL OR p.is_paid_by_customer = $7)
-       AND ($8::uuid IS NULL OR p.status <> 'pending'
-         OR (p.recorded_by = $8 AND NOT p.is_paid_by_customer))
-       AND ($9::date IS NULL OR (p.payment_date, p.sort_key) < ($9, $10))
-     ORDER BY p.payment_date DESC, p.sort_key DESC LIMIT $11`,
-    [
-      filters.shopId,
-      filters.status,
-      filters.recordedBy,
-      filters.date,
-      filters.mode,
-      filters.schemeId,
-      filters.isPaidByCustomer,
-      filters.pendingRecordedBy,
-      cursorDate,
-      cursorSortKey,
-      filters.limit + 1,
-    ],
+     FROM ${PAYMENT_TABLES} WHERE ${buildFilterCondition(addValue, filters)}
+     ORDER BY p.payment_date DESC, p.sort_key DESC LIMIT ${addValue(filters.limit + 1)}`,
+    values,
   );
   return buildPage(rows, filters.limit);
 };

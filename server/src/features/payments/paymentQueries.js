@@ -1,5 +1,6 @@
 import { requireRow } from '../../ApiError.js';
 import { queryRows } from '../../db/query.js';
+import { buildKeyLookup } from '../../db/sqlFragments.js';
 
 /** The columns of a payment response. Use with PAYMENT_TABLES. */
 export const PAYMENT_COLUMNS = `
@@ -17,8 +18,8 @@ export const PAYMENT_COLUMNS = `
      'shopAddress', b.shop_address, 'shopPhone', b.shop_phone, 'shopGstin', b.shop_gstin)
    FROM bills b WHERE b.payment_id = p.id) AS bill`;
 
-export const PAYMENT_TABLES =
-  'payments p JOIN memberships m ON m.id = p.membership_id';
+export const PAYMENT_TABLES = `payments p
+  CROSS JOIN LATERAL ${buildKeyLookup('memberships', 'id = p.membership_id')} m`;
 
 export const listPaymentsByIds = (db, paymentIds) =>
   queryRows(

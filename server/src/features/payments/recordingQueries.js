@@ -1,4 +1,5 @@
 import { queryRow, queryRows } from '../../db/query.js';
+import { buildKeyLookup } from '../../db/sqlFragments.js';
 
 /** Inserts paymentCount identical pending payments and returns their ids. */
 export const insertPendingPayments = async (client, payment, paymentCount) => {
@@ -40,8 +41,8 @@ export const sumCustomerCash = (client, membership, paymentDate) =>
     client,
     `SELECT coalesce(sum(p.amount) FILTER (WHERE m.id = $3), 0) AS membership_total,
        coalesce(sum(p.amount) FILTER (WHERE p.payment_date = $4), 0) AS daily_total
-     FROM memberships m JOIN payments p ON p.membership_id = m.id
-     WHERE m.shop_id = $1 AND m.customer_id = $2
-       AND p.mode = 'cash' AND p.status IN ('pending', 'verified')`,
+     FROM ${buildKeyLookup('memberships', 'customer_id = $2')} m
+     CROSS JOIN LATERAL ${buildKeyLookup('payments', 'membership_id = m.id')} p
+     WHERE m.shop_id = $1 AND p.mode = 'cash' AND p.status IN ('pending', 'verified')`,
     [membership.shopId, membership.customerId, membership.id, paymentDate],
   );

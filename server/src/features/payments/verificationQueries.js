@@ -1,12 +1,17 @@
 import { queryRows } from '../../db/query.js';
+import { buildUpdateValues } from '../../db/queryValues.js';
 import { MEMBERSHIP_COLUMNS } from '../memberships/membershipQueries.js';
+
+// IS TRUE keeps the plan on the primary key: no index can serve that condition.
+const REQUESTED_PAYMENTS =
+  'payments p WHERE p.id = ANY($2) AND (p.shop_id = $1) IS TRUE';
 
 /** Locks the payments' memberships in id order, as lockMemberships does. */
 export const lockMembershipsOfPayments = (client, shopId, paymentIds) =>
   queryRows(
     client,
     `SELECT ${MEMBERSHIP_COLUMNS} FROM memberships m
-     WHERE m.id = ANY(ARRAY(SELECT membership_id FROM payments WHERE id = ANY($2) AND shop_id = $1))
+     WHERE m.id = ANY(ARRAY(SELECT membership_id FROM ${REQUESTED_PAYMENTS}))
      ORDER BY m.id FOR NO KEY UPDATE`,
     [shopId, paymentIds],
   );
@@ -18,7 +23,7 @@ export const lockPayments = (client, shopId, paymentIds) =>
     `SELECT p.id, p.membership_id, p.amount, p.mode, p.status, p.payment_date, p.rate_at_payment,
        p.grams, (SELECT rate_22k FROM gold_rates WHERE shop_id = p.shop_id AND date = p.payment_date)
          AS rate_on_payment_date
-     FROM payments p WHERE p.id = ANY($2) AND p.shop_id = $1
+     FROM ${REQUESTED_PAYMENTS}
      ORDER BY p.payment_date, p.sort_key FOR NO KEY UPDATE`,
     [shopId, paymentIds],
   );
@@ -27,16 +32,22 @@ export const markPaymentsVerified = (
   client,
   credits,
   { verifiedBy, verifiedAt, reference },
-) =>
-  queryRows(
+) => {
+  const payments = credits.map(({ paymentId, rateAtPayment, grams }) => ({
+    id: paymentId,
+    rateAtPayment,
+    grams,
+  }));
+  return queryRows(
     client,
-    `UPDATE payments p SET status = 'verified', verified_by = $2, verified_at = $3,
-       reference = coalesce($4, p.reference), refund_required = false,
-       rate_at_payment = c."rateAtPayment", grams = c.grams
-     FROM json_to_recordset($1) AS c ("paymentId" uuid, "rateAtPayment" numeric, grams numeric)
-     WHERE p.id = c."paymentId"`,
-    [JSON.stringify(credits), verifiedBy, verifiedAt, reference],
+    `UPDATE payments SET status = 'verified', verified_by = $3, verified_at = $4,
+       reference = coalesce($5, reference), refund_required = false,
+       (rate_at_payment, grams) = (SELECT * FROM jsonb_to_record($2::jsonb -> id::text)
+         AS credit ("rateAtPayment" numeric, grams numeric))
+     WHERE id = ANY($1)`,
+    [...buildUpdateValues(payments), verifiedBy, verifiedAt, reference],
   );
+};
 
 /**
  * Issues one bill per credit, numbered in array order. It locks the shop's bill counter

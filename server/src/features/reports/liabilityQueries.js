@@ -1,5 +1,8 @@
-import { FUNDED_STATUSES } from '@ponthuli/domain/schedule.js';
 import { queryRows } from '../../db/query.js';
+import { buildKeyLookup } from '../../db/sqlFragments.js';
+
+// The predicate of memberships_funded_index. The plan can use the index only with these literals.
+const IS_FUNDED = "status IN ('active', 'completed')";
 
 /**
  * Sums the balances that the shop holds, by scheme and maturityMonth: the first day of the
@@ -18,9 +21,9 @@ export const sumFundedBalances = (db, shopId, today) =>
          coalesce(sum(paid_total) FILTER (WHERE type <> 'goldWeight'), 0) AS rupees_owed,
          coalesce(sum(grams_accrued) FILTER (WHERE type = 'goldWeight'), 0) AS grams_owed,
          coalesce(sum(paid_total) FILTER (WHERE type = 'goldWeight'), 0) AS gold_paid_total
-       FROM memberships WHERE shop_id = $1 AND status = ANY($3)
+       FROM memberships WHERE shop_id = $1 AND ${IS_FUNDED}
        GROUP BY scheme_id, maturity_month
-     ) balances JOIN schemes s ON s.id = balances.scheme_id
+     ) balances CROSS JOIN LATERAL ${buildKeyLookup('schemes', 'id = scheme_id')} s
      ORDER BY s.sort_key`,
-    [shopId, today, FUNDED_STATUSES],
+    [shopId, today],
   );

@@ -1,5 +1,6 @@
 import { createTextSchema, idSchema } from '@ponthuli/domain/schemas/fields.js';
 import { z } from 'zod';
+import { buildKeyLookup } from '../../db/sqlFragments.js';
 import { createPageSchema } from '../../pagination.js';
 
 const MAX_CODE_POINT = 0x10ffff;
@@ -9,14 +10,6 @@ const FIRST_PAGE_CURSOR = ['', MIN_ID, MIN_ID];
 export const searchPageSchema = createPageSchema(
   z.tuple([createTextSchema(1000), idSchema, idSchema]),
 );
-
-/**
- * Builds a subquery that reads table by keyCondition alone. OFFSET 0 stops the planner from
- * using a hash join or a shop_id index instead. It prefers that index for a newly imported
- * shop, which has no statistics yet, and then scans the whole shop for each row.
- */
-export const buildKeyLookup = (table, keyCondition) =>
-  `(SELECT * FROM ${table} WHERE ${keyCondition} OFFSET 0)`;
 
 /**
  * Builds a subquery for one page of matches, with the columns id, position and cursor.

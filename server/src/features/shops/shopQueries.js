@@ -1,10 +1,13 @@
 import { requireRow } from '../../ApiError.js';
 import { queryRow, queryRows } from '../../db/query.js';
 
+const STORED_COLUMNS = `
+  s.id, s.name, s.code, s.owner_id, s.logo_url, s.gstin, s.phone, s.address, s.upi_id,
+  s.online_pay_enabled, s.created_at, s.archived_at`;
+
 /** The columns of shops aliased as s, with the latest gold rate up to the date in $1. */
 export const SHOP_COLUMNS = `
-  s.id, s.name, s.code, s.owner_id, s.logo_url, s.gstin, s.phone, s.address, s.upi_id,
-  s.online_pay_enabled, s.created_at, s.archived_at,
+  ${STORED_COLUMNS},
   (SELECT json_build_object('date', g.date, 'rate22k', g.rate_22k, 'rate24k', g.rate_24k)
    FROM gold_rates g WHERE g.shop_id = s.id AND g.date <= $1
    ORDER BY g.date DESC LIMIT 1) AS gold_rate`;
@@ -26,9 +29,11 @@ export const findShopByCode = (db, code, today) =>
   );
 
 export const lockShop = (client, shopId) =>
-  queryRow(client, 'SELECT * FROM shops WHERE id = $1 FOR NO KEY UPDATE', [
-    shopId,
-  ]);
+  queryRow(
+    client,
+    `SELECT ${STORED_COLUMNS} FROM shops s WHERE id = $1 FOR NO KEY UPDATE`,
+    [shopId],
+  );
 
 const listSettingValues = shop => [
   shop.name,

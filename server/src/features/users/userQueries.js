@@ -1,5 +1,8 @@
 import { queryRow, queryRows } from '../../db/query.js';
 
+const USER_COLUMNS =
+  'u.id, u.phone, u.name, u.city, u.locale, u.push_token, u.created_at, u.deletion_requested_at';
+
 export const findOrCreateUserId = async (db, phone, now) => {
   const { id } = await queryRow(
     db,
@@ -15,8 +18,7 @@ export const findOrCreateUserId = async (db, phone, now) => {
 export const findUserWithRoles = (db, userId) =>
   queryRow(
     db,
-    `SELECT u.id, u.phone, u.name, u.city, u.locale, u.push_token, u.created_at,
-       u.deletion_requested_at,
+    `SELECT ${USER_COLUMNS},
        (SELECT coalesce(json_agg(json_build_object(
             'id', r.id, 'shopId', r.shop_id, 'userId', r.user_id, 'role', r.role,
             'status', r.status, 'shopName', s.name, 'shopCode', s.code,
@@ -29,9 +31,11 @@ export const findUserWithRoles = (db, userId) =>
   );
 
 export const lockUser = (client, userId) =>
-  queryRow(client, 'SELECT * FROM users WHERE id = $1 FOR NO KEY UPDATE', [
-    userId,
-  ]);
+  queryRow(
+    client,
+    `SELECT ${USER_COLUMNS}, u.erased_at FROM users u WHERE id = $1 FOR NO KEY UPDATE`,
+    [userId],
+  );
 
 export const updateUser = (client, { id, name, city, locale, pushToken }) =>
   queryRows(
