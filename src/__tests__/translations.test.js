@@ -78,9 +78,13 @@ test('every key in the source has a translation', () => {
     new RegExp(`'((?:${sections})\\.[\\w.]+)'`, 'g'),
   );
 
-  expect(
-    keys.filter(key => !(key in english || `${key}_other` in english)),
-  ).toEqual([]);
+  // An audit action, such as staff.revoked, has the form of a key.
+  const isTranslated = key =>
+    [key, `${key}_other`, `audit.actions.${key}`].some(
+      candidate => candidate in english,
+    );
+
+  expect(keys.filter(key => !isTranslated(key))).toEqual([]);
 });
 
 // A template literal uses a key if its fixed parts match and each other part is a source word.

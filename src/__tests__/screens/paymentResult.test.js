@@ -32,7 +32,7 @@ test.each([
     { status: 'rejected', rejectReason: 'Not in our account' },
     'Not in our account',
   ],
-  [{ status: 'rejected' }, 'Call the shop'],
+  [{ status: 'rejected' }, 'Call'],
   [{ refundRequired: true }, 'Refund due'],
   [{ refundRequired: true, status: 'rejected' }, 'Payment refunded'],
 ])('a payment with %j shows %s', async (paymentFields, expectedText) => {
@@ -59,6 +59,22 @@ test('the result leads to the passbook', async () => {
   await pressButton('Back to passbook');
 
   expect(await screen.findByText('1 of 11 paid')).toBeOnTheScreen();
+});
+
+test('a failed payment can be retried from its result', async () => {
+  await openPayment('PaymentResult', { status: 'failed' });
+
+  await pressButton('Pay now');
+
+  expect(await screen.findByText('Pay instalment')).toBeOnTheScreen();
+});
+
+test('a pending payment offers no second payment', async () => {
+  await openPayment('PaymentResult');
+
+  await screen.findByText('Payment still pending');
+
+  expect(screen.queryByText('Pay now')).toBeNull();
 });
 
 test('a pending checkout resumes at its own URL', async () => {

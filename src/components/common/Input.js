@@ -14,6 +14,7 @@ export const getInputFrameStyle = ({ isInvalid, isFocused }) => [
   styles.frame,
   isFocused && styles.focused,
   isInvalid && styles.invalid,
+  isInvalid && isFocused && styles.invalidFocused,
 ];
 
 export const Input = ({
@@ -80,6 +81,7 @@ const styles = StyleSheet.create({
   },
   focused: { borderColor: colors.teal, boxShadow: `0 0 0 1px ${colors.teal}` },
   invalid: { borderColor: colors.error },
+  invalidFocused: { boxShadow: `0 0 0 1px ${colors.error}` },
   prefix: { flexShrink: 0 },
   input: {
     flex: 1,

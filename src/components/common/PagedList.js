@@ -89,5 +89,5 @@ export const PagedList = ({ query, header, emptyState, ...listProps }) => {
 const styles = StyleSheet.create({
   content: { padding: spacing.lg },
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  separator: { height: spacing.sm },
+  separator: { height: spacing.md },
 });

@@ -5,13 +5,17 @@ import { canPayFromApp } from '../../features/savings/membershipState';
 import { Button } from '../common';
 import { PaymentSheet } from './PaymentSheet';
 
-/** Opens the payment sheet, which stays open if a refetch then hides the button. */
+/**
+ * Opens the payment sheet, which stays open if a refetch then hides the button. With
+ * replacesScreen, Back from the new payment skips the current screen.
+ */
 export const PayNowButton = ({
   membership,
   shop,
   fill,
   hasAmountLabel = false,
   isHidden = false,
+  replacesScreen = false,
 }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -20,7 +24,8 @@ export const PayNowButton = ({
 
   const openPayment = (routeName, payment) => {
     setIsSheetOpen(false);
-    navigation.navigate(routeName, { membershipId, paymentId: payment.id });
+    const openRoute = replacesScreen ? navigation.replace : navigation.navigate;
+    openRoute(routeName, { membershipId, paymentId: payment.id });
   };
 
   return (

@@ -6,11 +6,13 @@ import {
   AppText,
   Button,
   Card,
+  Column,
   IconCircle,
   Notice,
   Row,
   Screen,
 } from '../../components/common';
+import { colors } from '../../constants';
 import { useAdapters } from '../../context/AdaptersContext';
 import {
   useSendOtpMutation,
@@ -90,7 +92,10 @@ export const OtpScreen = ({ route }) => {
       <Card>
         <Row>
           <IconCircle name="message-text-lock-outline" tone="gold" size={44} />
-          <AppText>{t('auth.codeSent', { phone: formatPhone(phone) })}</AppText>
+          <Column fill accessible>
+            <AppText color={colors.textSecondary}>{t('auth.codeSent')}</AppText>
+            <AppText variant="title">{formatPhone(phone)}</AppText>
+          </Column>
         </Row>
         <OtpInput
           label={t('auth.codeLabel')}

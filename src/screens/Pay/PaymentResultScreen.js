@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ShopContactCard } from '../../components/cards/ShopContactCard';
 import {
   AppText,
-  Button,
   Column,
   IconCircle,
   QueryScreen,
@@ -10,8 +10,7 @@ import {
 import { colors, spacing } from '../../constants';
 import { getPaymentOutcome } from '../../features/pay/paymentOutcome';
 import { usePolledPayment } from '../../features/pay/usePolledPayment';
-import { canPayFromApp } from '../../features/savings/membershipState';
-import { callPhone } from '../../utils/contactLinks';
+import { OutcomeActions } from './components/OutcomeActions';
 import { PaymentFacts } from './components/PaymentFacts';
 
 const OUTCOME_ICONS = {
@@ -42,53 +41,13 @@ const OutcomeSummary = ({ outcome }) => {
 };
 
 /** Tells a customer where a payment stands, and updates while it is pending. */
-export const PaymentResultScreen = ({ navigation, route: { params } }) => {
+export const PaymentResultScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
   const query = usePolledPayment(params);
 
-  const getSecondaryAction = payment => {
-    const { membership } = query;
-    const { shop } = membership;
-    if (payment.bill) {
-      return {
-        label: t('pay.result.viewBill'),
-        onPress: () => navigation.navigate('Bill', params),
-      };
-    }
-    if (
-      getPaymentOutcome(payment) === 'awaitingGateway' &&
-      canPayFromApp(membership, shop)
-    ) {
-      return {
-        label: t('pay.result.resumeCheckout'),
-        requiresNetwork: true,
-        onPress: () => navigation.replace('Checkout', params),
-      };
-    }
-    return (
-      shop.phone && {
-        label: t('pay.result.callShop'),
-        onPress: () => callPhone(shop.phone),
-      }
-    );
-  };
-
-  const renderFooter = payment => {
-    const secondaryAction = getSecondaryAction(payment);
-    return (
-      <>
-        {secondaryAction && <Button variant="outline" {...secondaryAction} />}
-        <Button
-          label={t('pay.backToPassbook')}
-          onPress={() =>
-            navigation.popTo('Membership', {
-              membershipId: params.membershipId,
-            })
-          }
-        />
-      </>
-    );
-  };
+  const renderFooter = payment => (
+    <OutcomeActions payment={payment} membership={query.membership} />
+  );
 
   return (
     <QueryScreen
@@ -100,6 +59,14 @@ export const PaymentResultScreen = ({ navigation, route: { params } }) => {
         <>
           <OutcomeSummary outcome={getPaymentOutcome(payment)} />
           <PaymentFacts payment={payment} />
+          {payment.status !== 'verified' && (
+            <ShopContactCard
+              shop={query.membership.shop}
+              message={t('savings.enquiry', {
+                passbookNumber: payment.passbookNumber,
+              })}
+            />
+          )}
         </>
       )}
     </QueryScreen>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { GoldRateCard } from '../../../components/cards/GoldRateCard';
 import { PagedList, Screen } from '../../../components/common';
+import { StaleDataBanner } from '../../../components/common/StaleDataBanner';
 import { useGetDesignsInfiniteQuery } from '../../../features/catalogue/catalogueApi';
 import { KIND_ICONS } from '../designDisplay';
 import { DesignCard } from './DesignCard';
@@ -26,8 +27,10 @@ export const DesignsTab = ({ shop: { id: shopId, goldRate }, kind }) => {
   const header = <GoldRateCard shopId={shopId} goldRate={goldRate} />;
   const listProps = { query, header, emptyState };
 
+  // Screen gets no query, or each return from a design would refetch every loaded page.
   return (
-    <Screen query={query} isScrollable={false}>
+    <Screen isScrollable={false}>
+      <StaleDataBanner query={query} />
       {kind === 'offer' ? (
         <PagedList renderItem={renderBanner} {...listProps} />
       ) : (

@@ -1,3 +1,4 @@
+import { calculateMembershipBonus } from '@ponthuli/domain/bonus.js';
 import { formatDate } from '@ponthuli/domain/format.js';
 import { formatRupees, multiplyAmount } from '@ponthuli/domain/money.js';
 import { countUnpaidInstalments } from '@ponthuli/domain/schedule.js';
@@ -24,6 +25,7 @@ export const BalanceCard = ({ membership }) => {
   const { goldRate } = membership.shop;
   const isGold = membership.type === 'goldWeight';
   const isClosed = status === 'closed';
+  const expectedBonus = isClosed ? 0 : calculateMembershipBonus(membership);
   const unpaidAmount = multiplyAmount(
     instalment ?? minInstalment,
     countUnpaidInstalments(membership),
@@ -70,6 +72,12 @@ export const BalanceCard = ({ membership }) => {
             value={t(instalment ? 'common.rupees' : 'common.fromRupees', {
               amount: unpaidAmount,
             })}
+          />
+        )}
+        {expectedBonus > 0 && (
+          <HeroFigure
+            label={t('savings.expectedBonus')}
+            value={formatRupees(expectedBonus)}
           />
         )}
         {!isClosed && (

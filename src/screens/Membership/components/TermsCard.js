@@ -1,8 +1,5 @@
-import { calculateMembershipBonus } from '@ponthuli/domain/bonus.js';
 import { formatDate } from '@ponthuli/domain/format.js';
-import { formatRupees } from '@ponthuli/domain/money.js';
 import { formatPhone } from '@ponthuli/domain/phone.js';
-import { FUNDED_STATUSES } from '@ponthuli/domain/schedule.js';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
@@ -17,6 +14,7 @@ export const TermsCard = ({ membership, isStaffView }) => {
   const { t } = useTranslation();
   const locale = useLocale();
   const {
+    shop,
     holderName,
     customerPhone,
     nomineeName,
@@ -25,16 +23,15 @@ export const TermsCard = ({ membership, isStaffView }) => {
     startDate,
     dueDay,
     bonusRule,
-    status,
   } = membership;
-  const expectedBonus = FUNDED_STATUSES.includes(status)
-    ? calculateMembershipBonus(membership)
-    : 0;
 
   return (
     <>
       <SectionHeading>{t('savings.details')}</SectionHeading>
       <Card>
+        {!isStaffView && (
+          <DetailRow label={t('savings.shop')} value={shop.name} />
+        )}
         <DetailRow label={t('savings.holder')} value={holderName} />
         {isStaffView && customerPhone && (
           <DetailRow
@@ -65,12 +62,7 @@ export const TermsCard = ({ membership, isStaffView }) => {
             value={t('savings.dueDayValue', { dueDay })}
           />
         )}
-        {expectedBonus > 0 && (
-          <DetailRow
-            label={t('savings.expectedBonus')}
-            value={formatRupees(expectedBonus)}
-          />
-        )}
+
         {bonusRule && (
           <Notice tone="gold" icon="gift-outline" message={bonusRule} />
         )}
