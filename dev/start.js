@@ -29,7 +29,7 @@ const prepareDatabase = async () => {
 };
 
 const printInstructions = () => {
-  console.log(`\nPreview: http://localhost:${METRO_PORT}`);
+  console.log(`\nPreview: http://localhost:${METRO_PORT}/preview.html`);
   console.log(
     `Sign-in codes appear below and at ${apiUrl}/dev\n\nTest logins:`,
   );
