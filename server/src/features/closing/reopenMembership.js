@@ -7,10 +7,12 @@ import {
   buildMembershipNotification,
   createNotifications,
 } from '../notifications/createNotifications.js';
+import { lockUnarchivedShop } from '../shops/lockUnarchivedShop.js';
 import { cancelSettlement } from './closingQueries.js';
 
 export const reopenMembership = (context, actor, membershipId, { reason }) =>
   runInTransaction(context.pool, async client => {
+    await lockUnarchivedShop(client, actor.shopId);
     const membership = await lockMembership(client, membershipId);
     if (membership.status !== 'closed') {
       throw new ApiError(

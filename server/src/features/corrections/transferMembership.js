@@ -7,6 +7,7 @@ import {
   buildMembershipNotification,
   createNotifications,
 } from '../notifications/createNotifications.js';
+import { lockUsersAwaitingErasure } from '../users/userQueries.js';
 import { updateMembershipCustomer } from './correctionQueries.js';
 import { recordCorrection } from './recordCorrection.js';
 
@@ -18,6 +19,7 @@ export const transferMembership = (
 ) =>
   runInTransaction(context.pool, async client => {
     assertNoConflictOfInterest(actor, customerId);
+    await lockUsersAwaitingErasure(client, { userIds: [customerId] });
     const membership = await lockFundedMembership(client, actor, membershipId);
     const recipient = await getCustomer(client, actor.shopId, customerId);
     if (recipient.id === membership.customerId) {

@@ -106,7 +106,9 @@ export const deletePersonalRows = async (client, { id, phone }) => {
     client,
     [phone],
     [
-      'DELETE FROM otp_challenges WHERE phone = $1',
+      // A sign-in locks the challenge and then waits for the user, so waiting would deadlock.
+      `DELETE FROM otp_challenges WHERE phone IN (
+         SELECT phone FROM otp_challenges WHERE phone = $1 FOR UPDATE SKIP LOCKED)`,
       'DELETE FROM otp_sends WHERE phone = $1',
     ],
   );

@@ -10,6 +10,8 @@ import {
   createNotifications,
   notifyStaff,
 } from '../notifications/createNotifications.js';
+import { lockUnarchivedShop } from '../shops/lockUnarchivedShop.js';
+import { lockUsersAwaitingErasure } from '../users/userQueries.js';
 import {
   allocatePassbookNumber,
   insertMembership,
@@ -26,6 +28,8 @@ const createMembership = async (client, { clock }, scheme, fields) => {
   if (scheme.status === 'archived') {
     throw new ApiError('SCHEME_ARCHIVED', `schemeId=${scheme.id} is archived`);
   }
+  await lockUsersAwaitingErasure(client, { userIds: [fields.customerId] });
+  await lockUnarchivedShop(client, scheme.shopId);
   const customer = await getCustomer(client, scheme.shopId, fields.customerId);
   const membership = await insertMembership(client, {
     ...fields,

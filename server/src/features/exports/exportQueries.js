@@ -1,20 +1,5 @@
-import { queryRow, queryRows } from '../../db/query.js';
-
-const BATCH_SIZE = 500;
-
-/** Yields the rows of a query in batches, all from one snapshot. Needs a transaction. */
-async function* queryBatches(client, text, values) {
-  await queryRows(
-    client,
-    `DECLARE export_rows NO SCROLL CURSOR FOR ${text}`,
-    values,
-  );
-  let rows;
-  do {
-    rows = await queryRows(client, `FETCH ${BATCH_SIZE} FROM export_rows`);
-    yield rows;
-  } while (rows.length === BATCH_SIZE);
-}
+import { queryRow } from '../../db/query.js';
+import { queryBatches } from '../../db/queryBatches.js';
 
 export const queryMembershipBatches = (client, { shopId, statuses }) =>
   queryBatches(

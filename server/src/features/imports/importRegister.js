@@ -3,6 +3,8 @@ import { hasConflictOfInterest } from '@ponthuli/domain/permissions.js';
 import { ApiError } from '../../ApiError.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { insertAuditEvent } from '../audit/auditQueries.js';
+import { lockUnarchivedShop } from '../shops/lockUnarchivedShop.js';
+import { lockUsersAwaitingErasure } from '../users/userQueries.js';
 import {
   advancePassbookCounter,
   insertCustomers,
@@ -68,6 +70,10 @@ const savePassbooks = (context, actor, register, schemes) =>
     const { shopId } = actor;
     const { passbooks } = register;
     const createdAt = context.clock.getNow();
+    await lockUsersAwaitingErasure(client, {
+      phones: passbooks.map(({ phone }) => phone),
+    });
+    await lockUnarchivedShop(client, shopId);
     // The lock order is that of enrolment: customers, then the counter. While the counter is
     // locked, no other transaction adds a membership to the shop.
     await insertCustomers(client, { shopId, passbooks, createdAt });

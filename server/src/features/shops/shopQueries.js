@@ -35,6 +35,14 @@ export const lockShop = (client, shopId) =>
     [shopId],
   );
 
+/** FOR KEY SHARE conflicts only with lockOwnedShops, which precedes archiving. */
+export const lockShopKey = (client, shopId) =>
+  queryRow(
+    client,
+    'SELECT id, archived_at FROM shops WHERE id = $1 FOR KEY SHARE',
+    [shopId],
+  );
+
 const listSettingValues = shop => [
   shop.name,
   shop.logoUrl,

@@ -37,6 +37,23 @@ export const lockUser = (client, userId) =>
     [userId],
   );
 
+/**
+ * Waits for an erasure of the users with userIds or phones, and blocks a new one until the
+ * transaction ends. Like eraseUser, take it before any shop or membership lock.
+ */
+export const lockUsersAwaitingErasure = (
+  client,
+  { userIds = [], phones = [] },
+) =>
+  queryRows(
+    client,
+    `SELECT FROM users
+     WHERE deletion_requested_at IS NOT NULL AND erased_at IS NULL
+       AND (id = ANY($1) OR phone = ANY($2))
+     FOR SHARE`,
+    [userIds, phones],
+  );
+
 export const updateUser = (client, { id, name, city, locale, pushToken }) =>
   queryRows(
     client,
