@@ -1,7 +1,9 @@
 const LONG_PERSON_NAME = 'கௌரி மீனாட்சிசுந்தரம் Venkatasubramanian';
 const LONG_SHOP_NAME = 'Sri Lakshmi Narayana Thanga Maligai & Sons';
+// The key `name` belongs to people, shops and schemes alike.
+const LONG_NAME = 'Lakshmi Narayana Venkatasubramanian';
 const LONG_TEXTS = {
-  name: LONG_SHOP_NAME,
+  name: LONG_NAME,
   shopName: LONG_SHOP_NAME,
   holderName: LONG_PERSON_NAME,
   nomineeName: LONG_PERSON_NAME,
@@ -38,14 +40,18 @@ const triggerRefetch = () =>
   document.dispatchEvent(new Event('visibilitychange'));
 
 // Runs in the browser, which ignores the system font size. The limits repeat
-// getMaxFontScale and the app's maxFontSizeMultiplier and allowFontScaling props.
+// Decoration, getMaxFontScale and the maxFontSizeMultiplier and allowFontScaling props.
 const doubleFontSize = () => {
   const FONT_SCALES = [
     ['[aria-hidden=true], [data-testid=count-badge]', 1],
-    ['[role=tab]', 1.2],
+    ['[role=tab], [role=img]', 1.2],
     ['[data-testid=header]', 1.4],
+    ['[aria-busy]', 1.5],
     ['body', 2],
   ];
+  for (const element of document.querySelectorAll('[data-testid=decoration]')) {
+    element.style.display = 'none';
+  }
   for (const element of document.querySelectorAll('[style*=font-size]')) {
     const [, containerScale] = FONT_SCALES.find(([selector]) =>
       element.closest(selector),

@@ -7,7 +7,7 @@ import {
   useRequestNotificationPermissionMutation,
 } from '../../features/notifications/notificationPermissionApi';
 import { useAction } from '../../hooks/useAction';
-import { AppText, Button, Card, IconCircle, Row } from '../common';
+import { AppText, Button, Card, Decoration, IconCircle, Row } from '../common';
 
 /** Offers to turn on system notifications. Renders nothing if they are on. */
 export const NotificationPermissionCard = () => {
@@ -31,7 +31,9 @@ export const NotificationPermissionCard = () => {
   return (
     <Card>
       <Row>
-        <IconCircle name="bell-ring-outline" tone="gold" />
+        <Decoration>
+          <IconCircle name="bell-ring-outline" tone="gold" />
+        </Decoration>
         <AppText color={colors.textSecondary} aria-live="polite">
           {t(
             isDenied ? 'notifications.deniedHelp' : 'notifications.turnOnHelp',

@@ -12,6 +12,7 @@ import {
   Card,
   Chevron,
   Column,
+  Decoration,
   IconCircle,
   Notice,
   Row,
@@ -23,11 +24,13 @@ export const SchemeCard = ({ scheme, onPress }) => {
   return (
     <Card onPress={onPress}>
       <Row>
-        <IconCircle
-          name={SCHEME_TYPE_ICONS[scheme.type]}
-          tone={isArchived ? 'neutral' : 'gold'}
-          size={44}
-        />
+        <Decoration>
+          <IconCircle
+            name={SCHEME_TYPE_ICONS[scheme.type]}
+            tone={isArchived ? 'neutral' : 'gold'}
+            size={44}
+          />
+        </Decoration>
         <Column fill>
           <AppText variant="heading">{scheme.name}</AppText>
           <Caption>{t(`terms.schemeType.${scheme.type}`)}</Caption>

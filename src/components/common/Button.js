@@ -6,6 +6,9 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+// Footers do not scroll, so a larger label would leave little room for the content.
+const MAX_LABEL_FONT_SCALE = 1.5;
+
 const VARIANTS = {
   primary: {
     color: colors.white,
@@ -80,11 +83,22 @@ export const Button = ({
       {isLoading && <ActivityIndicator color={color} aria-hidden />}
       {icon && !isLoading && <Icon name={icon} size={20} color={color} />}
       <View style={styles.labels}>
-        <AppText variant="input" weight="semiBold" color={color} align="center">
+        <AppText
+          variant="input"
+          weight="semiBold"
+          color={color}
+          align="center"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        >
           {label}
         </AppText>
         {isUnavailable && (
-          <AppText variant="caption" color={color} align="center">
+          <AppText
+            variant="caption"
+            color={color}
+            align="center"
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          >
             {t('common.offline')}
           </AppText>
         )}

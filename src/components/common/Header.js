@@ -11,6 +11,7 @@ import { Logo } from './Logo';
 import { Touchable } from './Touchable';
 
 const MAX_TITLE_FONT_SCALE = 1.4;
+const LONG_TITLE_LENGTH = 28;
 
 export const Header = ({ title, onTitlePress, headerRight }) => {
   const { t } = useTranslation();
@@ -23,9 +24,9 @@ export const Header = ({ title, onTitlePress, headerRight }) => {
   const titleText = (
     <AppText
       role="heading"
-      variant="title"
+      variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
       color={colors.white}
-      numberOfLines={2}
+      numberOfLines={3}
       maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
     >
       {title}

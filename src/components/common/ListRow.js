@@ -4,6 +4,7 @@ import { spacing } from '../../constants';
 import { AppText, Caption } from './AppText';
 import { Badge } from './Badge';
 import { Card } from './Card';
+import { Decoration } from './Decoration';
 import { Chevron, Icon, IconCircle } from './Icon';
 import { Column, Divider, Row } from './Layout';
 import { Touchable } from './Touchable';
@@ -26,7 +27,13 @@ export const ListRow = ({
   const Container = props.onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...props}>
-      {icon ? <IconCircle name={icon} tone={iconTone} /> : leading}
+      {icon ? (
+        <Decoration>
+          <IconCircle name={icon} tone={iconTone} />
+        </Decoration>
+      ) : (
+        leading
+      )}
       <Column fill>
         <AppText variant="label">{title}</AppText>
         {subtitle ? <Caption>{subtitle}</Caption> : null}

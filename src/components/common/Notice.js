@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { radii, spacing, tones } from '../../constants';
 import { AppText } from './AppText';
+import { Decoration } from './Decoration';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 
@@ -18,11 +19,13 @@ export const Notice = ({ message, tone = 'neutral', icon, style }) => {
       aria-live="polite"
       style={[styles.notice, { backgroundColor }, style]}
     >
-      <Icon
-        name={icon ?? TONE_ICONS[tone] ?? 'information-outline'}
-        size={20}
-        color={color}
-      />
+      <Decoration>
+        <Icon
+          name={icon ?? TONE_ICONS[tone] ?? 'information-outline'}
+          size={20}
+          color={color}
+        />
+      </Decoration>
       <AppText color={color}>{message}</AppText>
     </Row>
   );

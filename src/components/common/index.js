@@ -3,6 +3,7 @@ export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Button } from './Button';
 export { Card, HeroCard } from './Card';
+export { Decoration } from './Decoration';
 export { DetailRow } from './DetailRow';
 export { EmptyState } from './EmptyState';
 export { Chevron, Icon, IconCircle } from './Icon';

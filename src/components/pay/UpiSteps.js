@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Share, StyleSheet } from 'react-native';
+import { Share, StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, radii, spacing } from '../../constants';
 import { useAction } from '../../hooks/useAction';
 import { AppText, Caption, Column, IconButton, Row } from '../common';
@@ -7,9 +7,11 @@ import { TextField } from '../forms';
 import { UpiQrCode } from './UpiQrCode';
 
 const QR_CODE_SIZE = 120;
+const MIN_HELP_WIDTH = 116;
 
 const TransferStep = ({ shop, amount }) => {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const [shareUpiId] = useAction(() => Share.share({ message: shop.upiId }));
   return (
     <Column gap="sm">
@@ -24,9 +26,11 @@ const TransferStep = ({ shop, amount }) => {
           onPress={shareUpiId}
         />
       </Row>
-      <Row>
+      <Row wrap>
         <UpiQrCode shop={shop} amount={amount} size={QR_CODE_SIZE} />
-        <Caption>{t('pay.upi.transferHelp')}</Caption>
+        <Caption style={[styles.help, { width: MIN_HELP_WIDTH * fontScale }]}>
+          {t('pay.upi.transferHelp')}
+        </Caption>
       </Row>
     </Column>
   );
@@ -53,6 +57,7 @@ export const UpiSteps = ({ shop, amount }) => {
 };
 
 const styles = StyleSheet.create({
+  help: { flexGrow: 1 },
   upiId: {
     paddingLeft: spacing.md,
     borderRadius: radii.control,

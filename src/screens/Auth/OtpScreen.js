@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   Column,
+  Decoration,
   IconCircle,
   Notice,
   Row,
@@ -91,7 +92,13 @@ export const OtpScreen = ({ route }) => {
     >
       <Card>
         <Row>
-          <IconCircle name="message-text-lock-outline" tone="gold" size={44} />
+          <Decoration>
+            <IconCircle
+              name="message-text-lock-outline"
+              tone="gold"
+              size={44}
+            />
+          </Decoration>
           <Column fill accessible>
             <AppText color={colors.textSecondary}>{t('auth.codeSent')}</AppText>
             <AppText variant="title">{formatPhone(phone)}</AppText>

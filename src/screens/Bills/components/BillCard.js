@@ -24,7 +24,9 @@ export const BillCard = ({ content }) => {
           {shop.name}
         </AppText>
         {shop.lines.map(line => (
-          <Caption key={line}>{line}</Caption>
+          <Caption key={line} align="center">
+            {line}
+          </Caption>
         ))}
       </Column>
       <Divider />
@@ -58,7 +60,7 @@ export const BillCard = ({ content }) => {
       </Row>
       <DetailRow {...total} />
       <Divider />
-      <Caption>{footnote}</Caption>
+      <Caption align="center">{footnote}</Caption>
     </Card>
   );
 };

@@ -5,6 +5,7 @@ import {
   AppText,
   Avatar,
   Card,
+  Decoration,
   IconCircle,
   ListCard,
   ListRow,
@@ -28,7 +29,9 @@ export const BlockingShops = ({ shops }) => {
     <>
       <Card>
         <Row>
-          <IconCircle name="store-alert-outline" tone="warning" />
+          <Decoration>
+            <IconCircle name="store-alert-outline" tone="warning" />
+          </Decoration>
           <SectionHeading>{t('deletion.blockedTitle')}</SectionHeading>
         </Row>
         <AppText color={colors.textSecondary}>

@@ -15,7 +15,7 @@ export const CustomerActions = ({ membership }) => {
   const canJoinAgain = FINAL_STATUSES.includes(status) && !shop.archivedAt;
 
   return (
-    <Row gap="sm">
+    <Row gap="sm" wrap>
       {startDate !== null && (
         <BillsButton
           membership={membership}

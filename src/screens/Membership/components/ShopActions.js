@@ -15,7 +15,7 @@ export const ShopActions = ({ membership }) => {
     membership.status === 'completed' && isPermitted('membership:write');
 
   return (
-    <Row gap="sm">
+    <Row gap="sm" wrap>
       <BillsButton
         membership={membership}
         fill={!canRecordPayment && !canClose}

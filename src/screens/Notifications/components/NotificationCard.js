@@ -8,6 +8,7 @@ import {
   Caption,
   Card,
   Column,
+  Decoration,
   IconCircle,
   Row,
 } from '../../../components/common';
@@ -39,7 +40,9 @@ export const NotificationCard = ({ notification, onPress }) => {
       style={[styles.card, !read && styles.unreadCard]}
       onPress={onPress}
     >
-      <IconCircle name={icon} tone={tone} />
+      <Decoration>
+        <IconCircle name={icon} tone={tone} />
+      </Decoration>
       <Column fill gap="xs">
         <AppText weight={read ? 'medium' : 'bold'}>{title}</AppText>
         <AppText color={read ? colors.textSecondary : colors.text}>
