@@ -1,6 +1,10 @@
 import { addDays } from '@ponthuli/domain/dates.js';
 import { createJoinRequest } from '../../dev/testing/enrolmentFixtures.js';
-import { setTestGoldRate } from '../../dev/testing/fixtures.js';
+import {
+  createTestMembership,
+  createVerifiedPayment,
+  setTestGoldRate,
+} from '../../dev/testing/fixtures.js';
 import { signInToNewShop } from '../support/sceneData.js';
 
 const createShopWithTasks = async ({ server }) => {
@@ -8,6 +12,10 @@ const createShopWithTasks = async ({ server }) => {
   const yesterday = addDays(server.context.clock.getToday(), -1);
   await setTestGoldRate(login.shop, 12680, yesterday);
   await createJoinRequest(server, login.shop);
+  await createVerifiedPayment(
+    login.shop,
+    await createTestMembership(server, login.shop),
+  );
   return login;
 };
 

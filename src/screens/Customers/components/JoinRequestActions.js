@@ -84,6 +84,7 @@ export const JoinRequestActions = ({ membership }) => {
     <>
       <Row gap="sm" wrap>
         <Button
+          fill
           variant="dangerOutline"
           requiresNetwork
           label={t('customers.reject')}

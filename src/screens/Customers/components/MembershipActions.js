@@ -18,7 +18,7 @@ export const MembershipActions = ({ membership }) => {
   const isOwnMembership = hasConflictOfInterest(useStaffRole(), customerId);
   const canWrite = isPermitted('membership:write');
 
-  const renderButton = (route, icon, label) => (
+  const renderButton = (route, label, icon) => (
     <Button
       fill
       variant="outline"
@@ -34,10 +34,10 @@ export const MembershipActions = ({ membership }) => {
     return <JoinRequestActions key={membershipId} membership={membership} />;
   }
   if (status === 'completed' && canWrite && !isOwnMembership) {
-    return renderButton('CloseMembership', 'ring', t('dues.settle'));
+    return renderButton('CloseMembership', t('dues.settle'), 'ring');
   }
   if (countPayableInstalments(membership) > 0) {
-    return renderButton('RecordPayment', 'cash-plus', t('dues.collect'));
+    return renderButton('RecordPayment', t('dues.collect'), 'cash-plus');
   }
   return null;
 };

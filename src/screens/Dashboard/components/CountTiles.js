@@ -1,21 +1,31 @@
 import { formatDecimal } from '@ponthuli/domain/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Caption, Card, Icon, Row } from '../../../components/common';
 import { colors, radii, spacing } from '../../../constants';
 
-const CountTile = ({ icon, count, label, onPress }) => (
-  <Card aria-label={`${label}: ${count}`} onPress={onPress} style={styles.tile}>
-    <Row wrap>
-      <View style={styles.icon}>
-        <Icon name={icon} size={20} color={colors.white} />
-      </View>
-      <AppText variant="figure">{formatDecimal(count)}</AppText>
-    </Row>
-    <Caption>{label}</Caption>
-  </Card>
-);
+// At a font scale of 1. With a large font, each tile takes a whole row.
+const MIN_TILE_WIDTH = 110;
+
+const CountTile = ({ icon, count, label, onPress }) => {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Card
+      aria-label={`${label}: ${count}`}
+      onPress={onPress}
+      style={[styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }]}
+    >
+      <Row wrap>
+        <View style={styles.icon}>
+          <Icon name={icon} size={20} color={colors.white} />
+        </View>
+        <AppText variant="figure">{formatDecimal(count)}</AppText>
+      </Row>
+      <Caption>{label}</Caption>
+    </Card>
+  );
+};
 
 export const CountTiles = ({ dashboard }) => {
   const { t } = useTranslation();

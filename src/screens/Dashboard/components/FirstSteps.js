@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, SectionHeading } from '../../../components/common';
 import { usePermissions } from '../../../features/session/sessionHooks';
+import { getToday } from '../../../utils/today';
 
 const listSteps = dashboard => [
   {
@@ -9,7 +10,7 @@ const listSteps = dashboard => [
     icon: 'gold',
     route: 'GoldRateEditor',
     permission: 'goldRate:write',
-    isDone: dashboard.goldRate !== null,
+    isDone: dashboard.goldRate?.date === getToday(),
   },
   {
     name: 'createScheme',

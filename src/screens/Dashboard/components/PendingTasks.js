@@ -4,13 +4,16 @@ import { ListCard, ListRow } from '../../../components/common';
 import { usePermissions } from '../../../features/session/sessionHooks';
 import { getToday } from '../../../utils/today';
 
-/** The tasks that the current role can complete. FirstSteps covers a shop with no rate at all. */
-export const PendingTasks = ({ dashboard: { goldRate, joinRequestCount } }) => {
+/** The tasks that the current role can complete. Until the first payment, FirstSteps asks for the rate. */
+export const PendingTasks = ({
+  dashboard: { goldRate, joinRequestCount, latestPayments },
+}) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isPermitted = usePermissions();
   const isRateStale =
     isPermitted('goldRate:write') &&
+    latestPayments.length > 0 &&
     goldRate !== null &&
     goldRate.date < getToday();
   const hasJoinRequests =

@@ -1,13 +1,8 @@
 import { formatDayMonth, formatWeekday } from '@ponthuli/domain/format.js';
 import { formatRupees } from '@ponthuli/domain/money.js';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Column,
-  Icon,
-  ListRow,
-  Row,
-} from '../../../components/common';
+import { FigureRow } from '../../../components/cards/FigureRow';
+import { AppText, Column, Icon } from '../../../components/common';
 import { colors } from '../../../constants';
 import { useLocale } from '../../../hooks/useLocale';
 
@@ -39,18 +34,15 @@ export const DailyRateRow = ({ dailyRate, onEditDate }) => {
   };
 
   return (
-    <ListRow
+    <FigureRow
       title={`${formatWeekday(date, locale)}, ${formatDayMonth(date, locale)}`}
       subtitle={isSet ? `24K ${formatRupees(rate24k)}` : t('goldRates.notSet')}
-      trailing={
-        <Row>
-          {isSet && <RateWithChange dailyRate={dailyRate} />}
-          {onEditDate && (
-            <Icon name={isSet ? 'pencil-outline' : 'plus'} size={20} />
-          )}
-        </Row>
-      }
       {...buttonProps}
-    />
+    >
+      {isSet && <RateWithChange dailyRate={dailyRate} />}
+      {onEditDate && (
+        <Icon name={isSet ? 'pencil-outline' : 'plus'} size={20} />
+      )}
+    </FigureRow>
   );
 };

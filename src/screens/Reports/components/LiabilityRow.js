@@ -1,6 +1,7 @@
 import { formatRupees } from '@ponthuli/domain/money.js';
 import { useTranslation } from 'react-i18next';
-import { AppText, Column, ListRow } from '../../../components/common';
+import { FigureRow } from '../../../components/cards/FigureRow';
+import { AppText, Column } from '../../../components/common';
 import { colors } from '../../../constants';
 
 export const LiabilityRow = ({
@@ -10,26 +11,24 @@ export const LiabilityRow = ({
   const { t } = useTranslation();
   const isGoldOnly = gramsOwed > 0 && rupeesOwed === 0;
   return (
-    <ListRow
-      accessible
+    <FigureRow
       title={title}
       subtitle={t('reports.liability.passbookCount', {
         count: membershipCount,
       })}
-      trailing={
-        <Column>
-          {!isGoldOnly && (
-            <AppText weight="bold" align="right">
-              {formatRupees(rupeesOwed)}
-            </AppText>
-          )}
-          {gramsOwed > 0 && (
-            <AppText weight="bold" align="right" color={colors.goldText}>
-              {t('common.grams', { grams: gramsOwed })}
-            </AppText>
-          )}
-        </Column>
-      }
-    />
+    >
+      <Column>
+        {!isGoldOnly && (
+          <AppText weight="bold" align="right">
+            {formatRupees(rupeesOwed)}
+          </AppText>
+        )}
+        {gramsOwed > 0 && (
+          <AppText weight="bold" align="right" color={colors.goldText}>
+            {t('common.grams', { grams: gramsOwed })}
+          </AppText>
+        )}
+      </Column>
+    </FigureRow>
   );
 };
