@@ -46,4 +46,6 @@ export const createI18n = (extraTranslations = {}) => {
 const sharedI18n = createI18n();
 
 /** Returns a t function for the text that both the app and the server render. */
-export const getTranslator = locale => sharedI18n.getFixedT(locale);
+export const getTranslator = locale => (key, options) =>
+  // getFixedT does the same, but copying its options takes longer than the translation.
+  sharedI18n.t(key, { lng: locale, ...options });

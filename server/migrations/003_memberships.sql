@@ -75,6 +75,8 @@ CREATE TABLE memberships (
   CHECK (instalments_paid + instalments_pending <= months),
   CHECK ((start_date IS NULL) = (status IN ('pending', 'rejected')))
 );
+-- Free space in each page lets an update of the totals skip the indexes (a HOT update).
+ALTER TABLE memberships SET (fillfactor = 80);
 CREATE INDEX memberships_customer_index ON memberships (customer_id, shop_id);
 CREATE INDEX memberships_shop_index ON memberships (shop_id, sort_key);
 CREATE INDEX memberships_due_index ON memberships (shop_id, next_due_date, sort_key)

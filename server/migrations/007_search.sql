@@ -58,10 +58,10 @@ $$;
 -- Inserts are indexed once per statement, so that an import stays fast.
 CREATE FUNCTION index_new_customers() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  -- EXECUTE plans the join for this statement's row count instead of reusing a cached plan.
-  EXECUTE 'INSERT INTO search_terms
-    SELECT c.shop_id, unnest(list_customer_terms(c.name, u.phone)), c.user_id, c.user_id
-    FROM new_rows c JOIN users u ON u.id = c.user_id';
+  -- OFFSET 0 keeps the cached plan a lookup by key, whatever the row count.
+  INSERT INTO search_terms
+  SELECT c.shop_id, unnest(list_customer_terms(c.name, u.phone)), c.user_id, c.user_id
+  FROM new_rows c, LATERAL (SELECT phone FROM users WHERE id = c.user_id OFFSET 0) u;
   RETURN NULL;
 END;
 $$;

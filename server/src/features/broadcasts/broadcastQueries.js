@@ -1,9 +1,6 @@
 import { FUNDED_STATUSES, OPEN_STATUSES } from '@ponthuli/domain/schedule.js';
 import { queryRow, queryRows } from '../../db/query.js';
-
-// Probes the small users_deletion_index instead of reading each recipient's row.
-const buildNotDeletedCondition = userIdColumn =>
-  `NOT EXISTS (SELECT FROM users WHERE id = ${userIdColumn} AND deletion_requested_at IS NOT NULL)`;
+import { buildNotDeletedCondition } from '../users/userQueries.js';
 
 // An open membership puts a removed shop back on the customer's Home.
 const CUSTOMER_RECIPIENTS_SQL = `

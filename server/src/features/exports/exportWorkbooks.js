@@ -2,6 +2,7 @@ import { getTranslator } from '@ponthuli/domain/i18n.js';
 import { formatPhone } from '@ponthuli/domain/phone.js';
 import { FUNDED_STATUSES } from '@ponthuli/domain/schedule.js';
 import { IMPORT_COLUMNS } from '@ponthuli/domain/sheets.js';
+import pLimit from 'p-limit';
 import { ApiError } from '../../ApiError.js';
 import { runInTransaction } from '../../db/transaction.js';
 import {
@@ -29,8 +30,14 @@ const PAYMENT_COLUMNS = [
   'verifiedBy',
 ];
 
+// Each export holds a worker thread and a database connection, so they run one at a time.
+const limitConcurrency = pLimit(1);
+
+const runExport = (pool, callback) =>
+  limitConcurrency(runInTransaction, pool, callback);
+
 export const exportTemplate = (response, { locale }) =>
-  sendWorkbook(response, {
+  limitConcurrency(sendWorkbook, response, {
     sheet: 'memberships',
     locale,
     columns: IMPORT_COLUMNS.filter(column => column !== 'status'),
@@ -45,7 +52,7 @@ export const exportMemberships = (
   const statuses = includeClosed
     ? [...FUNDED_STATUSES, 'closed']
     : FUNDED_STATUSES;
-  return runInTransaction(pool, client =>
+  return runExport(pool, client =>
     sendWorkbook(response, {
       sheet: 'memberships',
       locale,
@@ -73,7 +80,7 @@ export const exportPayments = async (
     );
   }
   const t = getTranslator(locale);
-  await runInTransaction(pool, client =>
+  await runExport(pool, client =>
     sendWorkbook(response, {
       sheet: 'payments',
       locale,

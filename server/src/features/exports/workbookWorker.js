@@ -31,6 +31,8 @@ const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
   stream: process.stdout,
   useStyles: true,
   useSharedStrings: true,
+  // At a higher level, compression falls behind and the XML accumulates in memory.
+  zip: { zlib: { level: 1 } },
 });
 const worksheet = workbook.addWorksheet(getSheetTitle(sheet, locale), {
   views: [{ state: 'frozen', ySplit: 1 }],
@@ -58,8 +60,9 @@ const writeRow = values => {
 
 parentPort.on('message', async rows => {
   if (rows) {
+    // Acknowledging first lets the main thread fetch the next batch meanwhile.
+    parentPort.postMessage('received');
     rows.forEach(writeRow);
-    parentPort.postMessage('written');
   } else {
     parentPort.close();
     await workbook.commit();

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
+import pLimit from 'p-limit';
 import { ApiError } from '../../ApiError.js';
 
 const WORKER_URL = new URL('./parser/worker.js', import.meta.url);
@@ -35,11 +36,7 @@ const runWorker = async workerData => {
   }
 };
 
-let previousRun = Promise.resolve();
+const limitConcurrency = pLimit(1);
 
 /** Runs parseRegister in a worker thread. Files queue for one thread, which bounds memory. */
-export const parseInWorker = input => {
-  const run = previousRun.then(() => runWorker(input));
-  previousRun = Promise.allSettled([run]).then(() => {});
-  return run;
-};
+export const parseInWorker = input => limitConcurrency(runWorker, input);

@@ -10,14 +10,14 @@ export const sumBalances = (client, membershipIds) =>
        m.opening_grams + coalesce(totals.grams, 0) AS grams_accrued,
        m.opening_instalments + totals.verified_count AS instalments_paid,
        totals.pending_count AS instalments_pending,
-       totals.last_payment_date, totals.amounts[1] AS last_paid_amount
+       totals.last_payment_date, totals.last_paid_amount
      FROM memberships m, LATERAL (
        SELECT sum(amount) FILTER (WHERE status = 'verified') AS amount,
          sum(grams) FILTER (WHERE status = 'verified') AS grams,
          count(*) FILTER (WHERE status = 'verified') AS verified_count,
          count(*) FILTER (WHERE status = 'pending' AND mode <> 'online') AS pending_count,
          max(payment_date) FILTER (WHERE status = 'verified') AS last_payment_date,
-         array_agg(amount ORDER BY sort_key DESC) FILTER (WHERE status = 'verified') AS amounts
+         (max(ARRAY[sort_key, amount]) FILTER (WHERE status = 'verified'))[2] AS last_paid_amount
        FROM payments WHERE membership_id = m.id
      ) totals
      WHERE m.id = ANY($1)`,

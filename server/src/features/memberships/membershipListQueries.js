@@ -80,11 +80,14 @@ const listSortedMemberships = (db, page) => {
 
 const searchMemberships = (db, page) => {
   const { values, addValue } = createQueryValues();
-  const condition = buildFilterCondition(addValue, page);
+  const searchQuery = buildMembershipSearchQuery(addValue, page, {
+    condition: buildFilterCondition(addValue, page),
+    isSelective: page.status === 'pending' || page.dueStatus === 'dueToday',
+  });
   return queryRows(
     db,
     `SELECT ${buildColumns(addValue, page)}, matches.cursor
-     FROM (${buildMembershipSearchQuery(addValue, page, condition)}) matches
+     FROM (${searchQuery}) matches
      CROSS JOIN LATERAL ${buildKeyLookup('memberships', 'id = matches.id')} m ${CUSTOMER_JOIN}
      ORDER BY matches.position`,
     values,

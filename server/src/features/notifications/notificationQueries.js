@@ -1,5 +1,6 @@
 import { queryRow, queryRows } from '../../db/query.js';
 import { buildKeyLookup } from '../../db/sqlFragments.js';
+import { buildNotDeletedCondition } from '../users/userQueries.js';
 
 export const NOTIFICATION_TABLES = `notifications n
   JOIN shops s ON s.id = n.shop_id
@@ -25,7 +26,7 @@ export const insertNotifications = (
        $3 AND (SELECT push_token FROM users WHERE id = n."userId") IS NOT NULL
      FROM jsonb_to_recordset($1) AS n ("userId" uuid, "shopId" uuid, type text,
        parameters jsonb, "broadcastId" uuid, "deduplicationKey" text)
-     WHERE (SELECT deletion_requested_at FROM users WHERE id = n."userId") IS NULL
+     WHERE ${buildNotDeletedCondition('n."userId"')}
      ON CONFLICT (user_id, deduplication_key) WHERE deduplication_key IS NOT NULL DO NOTHING
      RETURNING id, is_push_pending`,
     [JSON.stringify(notifications), createdAt, isPushEnabled],

@@ -10,13 +10,14 @@ export const PAYMENT_COLUMNS = `
   p.verified_at, m.customer_id, m.holder_name, m.passbook_number, m.scheme_name, m.months,
   (SELECT name FROM users WHERE id = p.recorded_by AND NOT p.is_paid_by_customer)
     AS recorded_by_name,
-  (SELECT json_build_object(
-     'id', b.id, 'paymentId', b.payment_id, 'number', b.number,
-     'fileUrl', '/bills/' || b.id || '/file', 'issuedAt', b.issued_at,
-     'cancelledAt', b.cancelled_at, 'instalmentNumber', b.instalment_number,
-     'paidTotal', b.paid_total, 'gramsAccrued', b.grams_accrued, 'shopName', b.shop_name,
-     'shopAddress', b.shop_address, 'shopPhone', b.shop_phone, 'shopGstin', b.shop_gstin)
-   FROM bills b WHERE b.payment_id = p.id) AS bill`;
+  (SELECT to_json(bill) FROM (
+     SELECT id, payment_id AS "paymentId", number, '/bills/' || id || '/file' AS "fileUrl",
+       issued_at AS "issuedAt", cancelled_at AS "cancelledAt",
+       instalment_number AS "instalmentNumber", paid_total AS "paidTotal",
+       grams_accrued AS "gramsAccrued", shop_name AS "shopName", shop_address AS "shopAddress",
+       shop_phone AS "shopPhone", shop_gstin AS "shopGstin"
+     FROM bills WHERE payment_id = p.id
+   ) bill) AS bill`;
 
 export const PAYMENT_TABLES = `payments p
   CROSS JOIN LATERAL ${buildKeyLookup('memberships', 'id = p.membership_id')} m`;

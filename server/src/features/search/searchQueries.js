@@ -1,6 +1,6 @@
 import { createTextSchema, idSchema } from '@ponthuli/domain/schemas/fields.js';
 import { z } from 'zod';
-import { buildKeyLookup } from '../../db/sqlFragments.js';
+import { buildKeyLookup, joinConditions } from '../../db/sqlFragments.js';
 import { createPageSchema } from '../../pagination.js';
 
 const MAX_CODE_POINT = 0x10ffff;
@@ -58,10 +58,25 @@ export const buildCustomerSearchQuery = (addValue, page) =>
     termCondition: 'true',
   });
 
-/** Matches a membership m that meets condition by its holder, passbook number or customer. */
-export const buildMembershipSearchQuery = (addValue, page, condition) =>
-  buildSearchQuery(addValue, page, {
+/**
+ * Matches a membership m that meets condition by its holder, passbook number or customer.
+ * If isSelective, few memberships meet condition, and a hash of their customers rejects most
+ * terms without a lookup. IS TRUE stops the planner from turning that filter into a join.
+ */
+export const buildMembershipSearchQuery = (
+  addValue,
+  page,
+  { condition, isSelective },
+) => {
+  const resultCondition = joinConditions([
+    't.source_id IN (m.id, m.customer_id)',
+    condition,
+    isSelective &&
+      `(t.customer_id IN (SELECT customer_id FROM memberships m WHERE ${condition})) IS TRUE`,
+  ]);
+  return buildSearchQuery(addValue, page, {
     resultQuery: `SELECT m.id FROM ${buildKeyLookup('memberships', 'customer_id = t.customer_id')} m
-      WHERE t.source_id IN (m.id, m.customer_id) AND ${condition}`,
+      WHERE ${resultCondition}`,
     termCondition: 'earlier.source_id IN (result.id, t.customer_id)',
   });
+};

@@ -3,6 +3,10 @@ import { queryRow, queryRows } from '../../db/query.js';
 const USER_COLUMNS =
   'u.id, u.phone, u.name, u.city, u.locale, u.push_token, u.created_at, u.deletion_requested_at';
 
+/** True unless the user requested deletion. It reads the small users_deletion_index, not the row. */
+export const buildNotDeletedCondition = userIdColumn =>
+  `NOT EXISTS (SELECT FROM users WHERE id = ${userIdColumn} AND deletion_requested_at IS NOT NULL)`;
+
 export const findOrCreateUserId = async (db, phone, now) => {
   const { id } = await queryRow(
     db,
