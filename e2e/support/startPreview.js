@@ -40,7 +40,9 @@ const servePreview = async () => {
     response.sendFile('index.js', { root: PREVIEW_DIRECTORY }),
   );
   app.use(
-    express.static(`${PROJECT_DIRECTORY}dev/preview/public`),
+    express.static(`${PROJECT_DIRECTORY}dev/preview/public`, {
+      index: 'preview.html',
+    }),
     express.static(PREVIEW_DIRECTORY),
   );
   const httpServer = app.listen(0, '127.0.0.1');
