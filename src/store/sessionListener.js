@@ -29,6 +29,23 @@ const restoreOfflineCache = async ({ getState, dispatch }) => {
   dispatch(restoreQueries(await loadCachedQueries(selectUser(getState())?.id)));
 };
 
+/** Invalidation removes a closed screen's data from the store, but storage still has a copy. */
+const restoreFailedQuery = async (queryCacheKey, { getState, dispatch }) => {
+  const getQuery = () => getState().api.queries[queryCacheKey];
+  const failedQuery = getQuery();
+  const user = selectUser(getState());
+  if (!user || !failedQuery || failedQuery.data) {
+    return;
+  }
+  const storedQuery = (await loadCachedQueries(user.id))[queryCacheKey];
+  // A retry or a sign-out during the read replaces failedQuery.
+  if (storedQuery && getQuery() === failedQuery) {
+    dispatch(
+      restoreQueries({ [queryCacheKey]: { ...storedQuery, ...failedQuery } }),
+    );
+  }
+};
+
 /** Keeps the language, the offline cache and stored files consistent with the session. */
 export const createSessionListener = ({ fileStorage, notificationService }) => {
   const listener = createListenerMiddleware();
@@ -55,6 +72,13 @@ export const createSessionListener = ({ fileStorage, notificationService }) => {
         await saveCacheEntry(user.id, queryCacheKey, query);
       }
     },
+  });
+
+  listener.startListening({
+    predicate: ({ type, payload }) =>
+      type === 'api/executeQuery/rejected' && payload?.code === 'OFFLINE',
+    effect: (action, store) =>
+      restoreFailedQuery(action.meta.arg.queryCacheKey, store),
   });
 
   listener.startListening({

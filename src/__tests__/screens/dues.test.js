@@ -1,14 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { failWithNetworkError } from '../../../dev/fakes/fakeApi';
 import responses, {
   MEMBERSHIP_LIST_ITEM,
 } from '../../../dev/fakes/responses/customers';
+import paymentResponses from '../../../dev/fakes/responses/payments';
 import {
   pressButton,
   pressDialogButton,
   waitForRequest,
 } from '../support/interactions';
-import { getCurrentRoute, renderApp } from '../support/renderApp';
+import { getCurrentRoute, navigateTo, renderApp } from '../support/renderApp';
 
 const OVERDUE_MEMBERSHIP = {
   ...MEMBERSHIP_LIST_ITEM,
@@ -196,5 +198,27 @@ describe('a join request', () => {
 
     await screen.findByText('Meena');
     expect(screen.queryByText('Approve')).toBeNull();
+  });
+});
+
+describe('reopened with no signal after a payment', () => {
+  beforeEach(async () => {
+    const { fakeApi } = await openList([OVERDUE_MEMBERSHIP]);
+    Object.assign(fakeApi.responses, paymentResponses);
+    await screen.findByText('Collect');
+    await pressButton('Back');
+    await navigateTo(RECORD_PAYMENT_ROUTE.name, RECORD_PAYMENT_ROUTE.params);
+    await pressButton('Record ₹1,000');
+    await screen.findByText(/^₹1,000 recorded/);
+    fakeApi.responses['GET /memberships'] = failWithNetworkError;
+    await navigateTo('MembershipList', { dueStatus: 'overdue' });
+  });
+
+  test('the list shows its stored rows', async () => {
+    expect(await screen.findByText('Collect')).toBeOnTheScreen();
+  });
+
+  test('the list says when it was last updated', async () => {
+    expect(await screen.findByText(/Last updated/)).toBeOnTheScreen();
   });
 });
