@@ -3,6 +3,8 @@ import pg from 'pg';
 const CONNECTION_TIMEOUT_MS = 10000;
 // Closing a connection discards its prepared statements.
 const IDLE_TIMEOUT_MS = 120000;
+// Releases the locks of an instance that froze or lost its network during a transaction.
+const IDLE_TRANSACTION_TIMEOUT_MS = 30000;
 
 const PLANNER_SETTINGS = [
   // Planning or compiling most statements takes longer than running them.
@@ -23,6 +25,7 @@ export const createPool = (databaseUrl, logger) => {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     options: PLANNER_SETTINGS.map(setting => `-c ${setting}`).join(' '),
     types,
   });
