@@ -5,24 +5,25 @@ const NARROW_TAMIL_VARIANT = { locale: 'ta', width: 320 };
 const ALL_SCENES_TIMEOUT_MS = 600000;
 
 let preview;
-let viewer;
+const idleViewers = [];
 const reportsByScene = new Map();
 
 beforeAll(async () => {
   preview = await startPreview();
-  viewer = await createSceneViewer(preview);
 });
 afterAll(() => preview.stopPreview());
 
 /** Returns the defects and the navigation state of scene, which it opens only once. */
 const inspectScene = async scene => {
   if (!reportsByScene.has(scene)) {
+    const viewer = idleViewers.pop() ?? (await createSceneViewer(preview));
     const preparedScene = await prepareScene(preview, scene);
     await viewer.showScene(preparedScene, NARROW_TAMIL_VARIANT);
     reportsByScene.set(scene, {
       defects: await viewer.listDefects(),
       navigationState: await viewer.getNavigationState(),
     });
+    idleViewers.push(viewer);
   }
   return reportsByScene.get(scene);
 };
@@ -33,7 +34,7 @@ const listFocusedNavigators = state =>
     ? [state, ...listFocusedNavigators(state.routes[state.index].state)]
     : [];
 
-test.each(SCENES)(
+test.concurrent.each(SCENES)(
   '$name has no layout defect in Tamil at 320 dp',
   async scene => {
     const { defects } = await inspectScene(scene);

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../constants';
-import { useConfirm } from '../../context/ConfirmContext';
 import { useGetMeQuery } from '../../features/session/sessionApi';
 import { useUser } from '../../features/session/sessionHooks';
 import { useSwitchToNewRole } from '../../features/shops/useSwitchToNewRole';
@@ -10,34 +9,31 @@ import {
   useDeclineInvitationMutation,
 } from '../../features/staff/staffApi';
 import { useAction } from '../../hooks/useAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { AppText, Avatar, Button, Card, Column, Row } from '../common';
 
 const InvitationCard = ({
   invitation: { id, shopId, shopName, shopLogoUrl, role },
 }) => {
   const { t } = useTranslation();
-  const confirmAction = useConfirm();
   const switchToNewRole = useSwitchToNewRole();
   const [acceptInvitation] = useAcceptInvitationMutation();
-  const [declineInvitation, { isLoading: isDeclining }] =
-    useDeclineInvitationMutation();
+  const [declineInvitation] = useDeclineInvitationMutation();
 
   const [handleAccept, isAccepting] = useAction(async () => {
     await acceptInvitation(id).unwrap();
     await switchToNewRole(shopId);
   });
 
-  const [handleDecline] = useAction(async () => {
-    const isConfirmed = await confirmAction({
+  const [handleDecline, isDeclining] = useConfirmedAction(
+    {
       title: t('staff.invitation.declineTitle'),
       message: t('staff.invitation.declineMessage', { shopName }),
       confirmLabel: t('staff.invitation.decline'),
       isDestructive: true,
-    });
-    if (isConfirmed) {
-      await declineInvitation(id).unwrap();
-    }
-  });
+    },
+    () => declineInvitation(id).unwrap(),
+  );
 
   return (
     <Card style={styles.card}>

@@ -12,7 +12,7 @@ import { UploadStatusContext } from './UploadStatusContext';
 export const FormScreen = ({
   form,
   submitLabel,
-  submitVariant,
+
   secondaryAction,
 
   ...screenProps
@@ -33,7 +33,7 @@ export const FormScreen = ({
               )}
               <Button
                 label={submitLabel}
-                variant={submitVariant}
+
                 requiresNetwork
                 disabled={isUploading}
                 isLoading={form.formState.isSubmitting}

@@ -13,14 +13,13 @@ import {
 } from '../../components/common';
 import { LanguageToggle } from '../../components/common/LanguageToggle';
 import { RoleSwitcherSheet } from '../../components/modals/RoleSwitcherSheet';
-import { useConfirm } from '../../context/ConfirmContext';
 import { useRevokeOtherTokensMutation } from '../../features/session/sessionApi';
 import {
   useSignOut,
   useStaffRole,
   useUser,
 } from '../../features/session/sessionHooks';
-import { useAction } from '../../hooks/useAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { showSuccess } from '../../utils/messages';
 import appConfig from '../../../app.json';
 
@@ -28,41 +27,30 @@ export const SettingsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const user = useUser();
   const staffRole = useStaffRole();
-  const confirmAction = useConfirm();
-  const { signOutUser, isSigningOut } = useSignOut();
+  const { signOutUser } = useSignOut();
   const [revokeOtherTokens] = useRevokeOtherTokensMutation();
   const [isRoleSwitcherOpen, setIsRoleSwitcherOpen] = useState(false);
 
-  const confirmSignOut = (title, message) =>
-    confirmAction({
-      icon: 'logout',
-      title,
-      message,
-      confirmLabel: t('settings.signOut'),
-    });
-
-  const signOutThisPhone = async () => {
-    if (
-      await confirmSignOut(
-        t('settings.signOutTitle'),
-        t('settings.signOutMessage'),
-      )
-    ) {
-      await signOutUser();
-    }
-  };
-
-  const [signOutOtherPhones] = useAction(async () => {
-    if (
-      await confirmSignOut(
-        t('settings.signOutOthers'),
-        t('settings.signOutOthersMessage'),
-      )
-    ) {
+  const dialogProps = { icon: 'logout', confirmLabel: t('settings.signOut') };
+  const [signOutThisPhone, isSigningOut] = useConfirmedAction(
+    {
+      ...dialogProps,
+      title: t('settings.signOutTitle'),
+      message: t('settings.signOutMessage'),
+    },
+    signOutUser,
+  );
+  const [signOutOtherPhones, isRevoking] = useConfirmedAction(
+    {
+      ...dialogProps,
+      title: t('settings.signOutOthers'),
+      message: t('settings.signOutOthersMessage'),
+    },
+    async () => {
       await revokeOtherTokens().unwrap();
       showSuccess(t('settings.signedOutOthers'));
-    }
-  });
+    },
+  );
 
   return (
     <Screen title={t('settings.title')}>
@@ -99,6 +87,7 @@ export const SettingsScreen = ({ navigation }) => {
         <ListRow
           icon="cellphone-lock"
           title={t('settings.signOutOthers')}
+          disabled={isRevoking}
           onPress={signOutOtherPhones}
         />
         <ListRow

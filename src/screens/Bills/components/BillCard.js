@@ -58,7 +58,10 @@ export const BillCard = ({ content }) => {
           </Column>
         ))}
       </Row>
-      <DetailRow {...total} />
+      <DetailRow
+        {...total}
+        valueStyle={cancellationNotice && styles.cancelled}
+      />
       <Divider />
       <Caption align="center">{footnote}</Caption>
     </Card>

@@ -1,28 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common';
-import { useConfirm } from '../../../context/ConfirmContext';
 import { useDeleteDesignMutation } from '../../../features/catalogue/catalogueApi';
-import { useAction } from '../../../hooks/useAction';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { showSuccess } from '../../../utils/messages';
 
 export const DeleteDesignButton = ({ design, onDeleted }) => {
   const { t } = useTranslation();
-  const confirmAction = useConfirm();
-  const [deleteDesign, { isLoading }] = useDeleteDesignMutation();
+  const [deleteDesign] = useDeleteDesignMutation();
 
-  const [confirmAndDelete] = useAction(async () => {
-    const isConfirmed = await confirmAction({
+  const [confirmAndDelete, isLoading] = useConfirmedAction(
+    {
       title: t('catalogue.deleteTitle', { title: design.title }),
       message: t('catalogue.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
-    });
-    if (isConfirmed) {
+    },
+    async () => {
       await deleteDesign(design.id).unwrap();
       showSuccess(t('catalogue.deleted'));
       onDeleted();
-    }
-  });
+    },
+  );
 
   return (
     <Button
