@@ -3,55 +3,53 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common';
-import { useConfirm } from '../../../context/ConfirmContext';
 import { useStaffRole } from '../../../features/session/sessionHooks';
 import {
   useRevokeStaffRoleMutation,
   useTransferOwnershipMutation,
 } from '../../../features/staff/staffApi';
-import { useAction } from '../../../hooks/useAction';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { openWhatsAppChat } from '../../../utils/contactLinks';
 import { showSuccess } from '../../../utils/messages';
 import { getDisplayName } from './StaffCard';
 
-/** Confirms, runs mutation on member and calls onDone. keyPrefix selects its texts. */
+/** Confirms, calls runMutation(member.id) and then onDone. keyPrefix selects its texts. */
 const ConfirmedActionButton = ({
   member,
-  mutation,
+  runMutation,
   keyPrefix,
   onDone,
   ...buttonProps
 }) => {
   const { t } = useTranslation();
   const form = useFormContext();
-  const confirmAction = useConfirm();
-  const [runMutation, { isLoading }] = mutation;
+
   const getText = key =>
     t(`staff.${keyPrefix}.${key}`, { name: getDisplayName(member) });
 
-  const [handlePress] = useAction(async () => {
-    const isConfirmed = await confirmAction({
+  const [confirmAndRun, isRunning] = useConfirmedAction(
+    {
       icon: buttonProps.icon,
       title: getText('title'),
       message: getText('message'),
       confirmLabel: getText('confirm'),
       isDestructive: true,
-    });
-    if (isConfirmed) {
+    },
+    async () => {
       // The action supersedes an unsaved role, which would trigger the discard dialog.
       form.reset(undefined, { keepDirtyValues: false });
       await runMutation(member.id).unwrap();
       showSuccess(getText('success'));
       onDone();
-    }
-  });
+    },
+  );
 
   return (
     <Button
       requiresNetwork
       label={getText('label')}
-      isLoading={isLoading}
-      onPress={handlePress}
+      isLoading={isRunning}
+      onPress={confirmAndRun}
       {...buttonProps}
     />
   );
@@ -61,8 +59,8 @@ export const StaffActions = ({ member }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { shopName } = useStaffRole();
-  const revokeMutation = useRevokeStaffRoleMutation();
-  const transferMutation = useTransferOwnershipMutation();
+  const [revokeStaffRole] = useRevokeStaffRoleMutation();
+  const [transferOwnership] = useTransferOwnershipMutation();
   const isInvited = member.status === 'invited';
 
   const sendInvitationMessage = () =>
@@ -87,7 +85,7 @@ export const StaffActions = ({ member }) => {
       {!isInvited && member.role === 'manager' && (
         <ConfirmedActionButton
           member={member}
-          mutation={transferMutation}
+          runMutation={transferOwnership}
           keyPrefix="transfer"
           onDone={navigation.popToTop}
           variant="outline"
@@ -96,7 +94,7 @@ export const StaffActions = ({ member }) => {
       )}
       <ConfirmedActionButton
         member={member}
-        mutation={revokeMutation}
+        runMutation={revokeStaffRole}
         keyPrefix={isInvited ? 'withdraw' : 'revoke'}
         onDone={navigation.goBack}
         variant="dangerOutline"
