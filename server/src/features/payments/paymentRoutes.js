@@ -20,15 +20,13 @@ import {
   requirePermission,
 } from '../access/authorize.js';
 import { rejectPayment, reversePayment } from './cancelPayment.js';
+import { createSingleVerifier } from './createSingleVerifier.js';
 import { parseIdempotency } from './idempotency.js';
 import { getVerifyQueue, listPayments } from './listPayments.js';
 import { listPaymentFlags } from './paymentFlagQueries.js';
 import { getPayment } from './paymentQueries.js';
 import { recordPayments } from './recordPayments.js';
-import {
-  verifyPaymentAsStaff,
-  verifyPaymentsAsStaff,
-} from './verifyPayments.js';
+import { verifyPaymentsAsStaff } from './verifyPayments.js';
 
 const pageSchema = createPageSchema(z.tuple([dateSchema, sortKeySchema]));
 const paymentListSchema = pageSchema.extend(paymentFiltersSchema.shape);
@@ -130,7 +128,7 @@ export const registerPaymentRoutes = ({ router }, context) => {
 
   router.post(
     '/payments/:id/verify',
-    createReviewHandler(verifyPaymentSchema, verifyPaymentAsStaff),
+    createReviewHandler(verifyPaymentSchema, createSingleVerifier()),
   );
 
   router.post(
