@@ -9,8 +9,8 @@ import { requireHttps } from './middleware/requireHttps.js';
 import { createApiRouter } from './routes.js';
 
 const COMPRESSION_OPTIONS = {
-  // A smaller body fits TCP's initial congestion window, so it would not arrive sooner.
-  threshold: '14kb',
+  // A smaller body fits about two TCP segments, so it would not arrive sooner.
+  threshold: 3000,
   level: zlibConstants.Z_BEST_SPEED,
   brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
 };
