@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import {
   createTestUser,
@@ -20,6 +21,8 @@ const server = setUpAcceptanceServer();
 
 const requestOtp = async () => {
   const phone = generatePhone();
+  // A late response can make the previous test's store persist its session again.
+  await AsyncStorage.clear();
   await restartApp(server);
   await fillField('Mobile number', phone.slice(3));
   await pressButton('Send code');
