@@ -6,7 +6,14 @@ import {
   selectActiveShopId,
   setActiveShop,
 } from '../../features/session/sessionSlice';
-import { Avatar, Button, Column, IconCircle, RadioRow } from '../common';
+import {
+  Avatar,
+  Button,
+  Column,
+  Decoration,
+  IconCircle,
+  RadioRow,
+} from '../common';
 import { Sheet } from './Sheet';
 
 export const RoleSwitcherSheet = ({ onClose }) => {
@@ -33,7 +40,11 @@ export const RoleSwitcherSheet = ({ onClose }) => {
     <Sheet title={t('settings.switchRole')} onClose={onClose}>
       <Column>
         <RadioRow
-          leading={<IconCircle name="account-outline" size={44} />}
+          leading={
+            <Decoration>
+              <IconCircle name="account-outline" size={44} />
+            </Decoration>
+          }
           title={t('settings.mySavings')}
           subtitle={t('terms.role.customer')}
           {...getOptionProps(null)}

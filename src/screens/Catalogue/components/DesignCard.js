@@ -9,6 +9,9 @@ import { ASPECT_RATIOS, summarizeDesign } from '../designDisplay';
 import { DesignCover } from './DesignCover';
 import { FavouriteButton } from './FavouriteButton';
 
+// A tile is half the screen's width.
+const MAX_TITLE_FONT_SCALE = 1.5;
+
 /** A square tile for a grid, or with isBanner a full-width card. */
 export const DesignCard = ({ design, isBanner = false, showsShop = false }) => {
   const { t } = useTranslation();
@@ -30,7 +33,10 @@ export const DesignCard = ({ design, isBanner = false, showsShop = false }) => {
           style={[styles.cover, isBanner && styles.bannerCover]}
         />
         <Column style={styles.text}>
-          <AppText variant={isBanner ? 'heading' : 'label'} numberOfLines={2}>
+          <AppText
+            variant={isBanner ? 'heading' : 'label'}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {design.title}
           </AppText>
           {summary ? (

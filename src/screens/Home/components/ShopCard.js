@@ -63,7 +63,7 @@ export const ShopCard = ({ shop }) => {
   return (
     <Card>
       <Touchable onPress={openShop}>
-        <Row>
+        <Row gap="sm">
           <Avatar name={shop.name} imageUrl={shop.logoUrl} />
           <Column fill>
             <AppText variant="heading">{shop.name}</AppText>
