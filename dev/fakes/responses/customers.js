@@ -15,7 +15,10 @@ export const CUSTOMER_LIST_ITEM = {
   hasJoinRequest: false,
 };
 
-export const CUSTOMER_DETAIL = { ...CUSTOMER, memberships: [MEMBERSHIP] };
+export const CUSTOMER_DETAIL = {
+  ...CUSTOMER,
+  memberships: [{ ...MEMBERSHIP, createdAt: USER.createdAt }],
+};
 
 export const MEMBERSHIP_LIST_ITEM = {
   ...MEMBERSHIP,

@@ -41,7 +41,12 @@ const authorizeAccess = (user, { shopId, role, archivedAt }, permission) => {
 
 /** Authorizes a staff action. Returns the actor, { userId, shopId, role }, that use cases take. */
 export const requirePermission = async (db, user, shopId, permission) => {
-  const access = await findShopAccess(db, user.id, shopId);
+  // A read needs only the role, which this request's authentication has already loaded.
+  const role = user.rolesByShopId?.[shopId];
+  const access =
+    role && isReadPermission(permission)
+      ? { shopId, role }
+      : await findShopAccess(db, user.id, shopId);
   return authorizeAccess(
     user,
     requireRow(access, `shopId=${shopId}`),

@@ -10,7 +10,9 @@ export const insertToken = (db, { tokenHash, userId, expiresAt }) =>
 export const findUserByTokenHash = (db, tokenHash, now) =>
   queryRow(
     db,
-    `SELECT u.id, u.phone, u.name, u.locale, u.deletion_requested_at
+    `SELECT u.id, u.phone, u.name, u.locale, u.deletion_requested_at,
+       (SELECT json_object_agg(shop_id, role) FROM staff_roles
+        WHERE user_id = u.id AND status = 'active') AS roles_by_shop_id
      FROM auth_tokens t JOIN users u ON u.id = t.user_id
      WHERE t.token_hash = $1 AND t.expires_at > $2`,
     [tokenHash, now],
