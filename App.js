@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -9,11 +9,12 @@ import { AdaptersContext } from './src/context/AdaptersContext';
 import { ConfirmProvider } from './src/context/ConfirmContext';
 import { i18n } from './src/locales';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { createAppStore } from './src/store';
+import { createAppStore, persistSession } from './src/store';
 
 /** adapters holds the HTTP client and the platform services: see AdaptersContext.js. */
 export const App = ({ adapters }) => {
   const [store] = useState(() => createAppStore(adapters));
+  useEffect(() => persistSession(store), [store]);
 
   return (
     <GestureHandlerRootView>

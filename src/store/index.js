@@ -15,8 +15,8 @@ export const SESSION_PERSIST_CONFIG = {
   timeout: 0,
 };
 
-export const createAppStore = adapters => {
-  const store = configureStore({
+export const createAppStore = adapters =>
+  configureStore({
     reducer: {
       api: api.reducer,
       appStatus: appStatusReducer,
@@ -33,6 +33,12 @@ export const createAppStore = adapters => {
         .prepend(createSessionListener(adapters).middleware)
         .concat(api.middleware),
   });
-  persistStore(store);
-  return store;
+
+/** Loads the stored session, then saves each change until the returned function is called. */
+export const persistSession = store => {
+  const persistor = persistStore(store);
+  return () => {
+    persistor.pause();
+    persistor.flush();
+  };
 };
