@@ -32,7 +32,7 @@ export const formatDecimal = (value, decimalPlaces = 0) =>
     .toFixed(decimalPlaces)
     .replace(/\d+/, digits => digits.replace(/\B(?=(\d{2})*\d{3}$)/g, ','));
 
-export const formatAmount = amount =>
+const formatAmount = amount =>
   formatDecimal(amount, Number.isInteger(amount) ? 0 : 2);
 
 export const formatRupees = amount => `₹${formatAmount(amount)}`;

@@ -105,7 +105,7 @@ test.each([
   "'",
   '...',
   'lakshmi z',
-])('%j matches nobody', async search => {
+])('%j matches no customer', async search => {
   expect(await searchNames(search)).toEqual([]);
 });
 

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import {
   createTestUser,
@@ -21,8 +20,6 @@ const server = setUpAcceptanceServer();
 
 const requestOtp = async () => {
   const phone = generatePhone();
-  // A late response can make the previous test's store persist its session again.
-  await AsyncStorage.clear();
   await restartApp(server);
   await fillField('Mobile number', phone.slice(3));
   await pressButton('Send code');

@@ -10,7 +10,7 @@ const dispatchOnSuccess =
       () => {},
     );
 
-export const sessionApi = api.injectEndpoints({
+const sessionApi = api.injectEndpoints({
   endpoints: build => ({
     sendOtp: build.mutation({
       query: data => ({ method: 'POST', url: '/auth/otp/send', data }),
