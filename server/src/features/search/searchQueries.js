@@ -46,7 +46,8 @@ const buildSearchQuery = (addValue, page, target) => {
           WHERE earlier.shop_id = t.shop_id AND ${target.termCondition}
             AND earlier.term ^@ ANY(${prefixes}) AND ${buildWordCondition('earlier.term')}
             AND (earlier.term, earlier.source_id) < (t.term, t.source_id))
-      ORDER BY t.term, t.source_id, result.id LIMIT ${rowLimit}
+      -- The index's own order, so that the scan stops after one page in any plan.
+      ORDER BY t.term, t.source_id FETCH FIRST ${rowLimit} ROWS WITH TIES
     ) matches
     ORDER BY term, source_id, id LIMIT ${rowLimit}`;
 };
