@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createHttpServer } from './createHttpServer.js';
 import { migrateDatabase } from './db/migrate.js';
 import { startWorker } from './jobs/worker.js';
 
@@ -33,7 +32,7 @@ export const startServer = async (
       { cause },
     );
   });
-  const httpServer = createHttpServer(app).listen(config.port, config.host);
+  const httpServer = app.listen(config.port, config.host);
   await once(httpServer, 'listening');
   const worker = isWorkerEnabled ? await startWorker(context) : null;
 

@@ -20,13 +20,15 @@ import {
   requirePermission,
 } from '../access/authorize.js';
 import { rejectPayment, reversePayment } from './cancelPayment.js';
-import { createSingleVerifier } from './createSingleVerifier.js';
 import { parseIdempotency } from './idempotency.js';
 import { getVerifyQueue, listPayments } from './listPayments.js';
 import { listPaymentFlags } from './paymentFlagQueries.js';
 import { getPayment } from './paymentQueries.js';
 import { recordPayments } from './recordPayments.js';
-import { verifyPaymentsAsStaff } from './verifyPayments.js';
+import {
+  verifyPaymentAsStaff,
+  verifyPaymentsAsStaff,
+} from './verifyPayments.js';
 
 const pageSchema = createPageSchema(z.tuple([dateSchema, sortKeySchema]));
 const paymentListSchema = pageSchema.extend(paymentFiltersSchema.shape);
@@ -128,7 +130,7 @@ export const registerPaymentRoutes = ({ router }, context) => {
 
   router.post(
     '/payments/:id/verify',
-    createReviewHandler(verifyPaymentSchema, createSingleVerifier()),
+    createReviewHandler(verifyPaymentSchema, verifyPaymentAsStaff),
   );
 
   router.post(

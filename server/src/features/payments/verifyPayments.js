@@ -124,3 +124,15 @@ export const verifyPaymentsAsStaff = async (context, actor, input) => {
   );
   return listPaymentsByIds(context.pool, input.paymentIds);
 };
+
+export const verifyPaymentAsStaff = async (
+  context,
+  actor,
+  { paymentId, reference },
+) => {
+  const [payment] = await verifyPaymentsAsStaff(context, actor, {
+    paymentIds: [paymentId],
+    reference,
+  });
+  return payment;
+};
