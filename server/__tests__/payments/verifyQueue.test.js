@@ -74,6 +74,14 @@ describe('the summary', () => {
     });
   });
 
+  test('is null after the first page', async () => {
+    const { nextCursor } = await fetchQueue(shop.owner, { limit: 1 });
+
+    const { summary } = await fetchQueue(shop.owner, { cursor: nextCursor });
+
+    expect(summary).toBeNull();
+  });
+
   test("covers only a collector's own entries", async () => {
     expect(await fetchQueue(shop.collector)).toMatchObject({
       items: [{ mode: 'cardManual' }, { amount: 500.1 }],

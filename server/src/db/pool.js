@@ -27,8 +27,6 @@ export const createPool = (databaseUrl, logger) => {
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     options: PLANNER_SETTINGS.map(setting => `-c ${setting}`).join(' '),
-    // Lets a client send a statement before the previous one has returned.
-    pipeline: true,
     types,
   });
   // A lost connection emits 'error', which ends the process if nothing listens.

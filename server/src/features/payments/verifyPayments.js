@@ -1,6 +1,6 @@
 import { toIndiaTime } from '@ponthuli/domain/dates.js';
 import { ApiError } from '../../ApiError.js';
-import { deferUntilCommit, runInTransaction } from '../../db/transaction.js';
+import { runInTransaction } from '../../db/transaction.js';
 import { assertNoConflictOfInterest } from '../access/authorize.js';
 import { insertAuditEvents } from '../audit/auditQueries.js';
 import { recalculateMemberships } from '../memberships/recalculateMemberships.js';
@@ -56,7 +56,7 @@ const buildAuditEvent = ({
 /**
  * Credits pending payments of actor.shopId in the caller's transaction, and skips verified
  * ones. Single, batch and gateway verification all call it; actor.userId is null for the
- * gateway. It throws any ApiError before its first write, and the bills are inserted at the commit.
+ * gateway. It throws any ApiError before its first write.
  *
  * Lock order: memberships, payments, bill counter.
  */
@@ -108,13 +108,11 @@ export const verifyPayments = async (
   await recalculateMemberships(client, memberships);
   await insertAuditEvents(client, context, actor, credits.map(buildAuditEvent));
   await createNotifications(client, context, notifications);
-  deferUntilCommit(client, () =>
-    insertBills(client, credits, {
-      shopId,
-      year: toIndiaTime(now).year(),
-      issuedAt: now,
-    }),
-  );
+  await insertBills(client, credits, {
+    shopId,
+    year: toIndiaTime(now).year(),
+    issuedAt: now,
+  });
 };
 
 /** Verifies all of input.paymentIds or none, and returns the payments with their bills. */
