@@ -145,3 +145,16 @@ test("a customer who never signed in gets the caller's locale", async () => {
 
   expect(await fetchField('customerLocale')).toEqual(['ta']);
 });
+
+test("a search pages through one customer's memberships, which share a term", async () => {
+  const customer = await addTestCustomer(shop);
+  for (let count = 0; count < 5; count++) {
+    await createTestMembership(server, shop, { customer });
+  }
+
+  const passbookNumbers = await fetchField('passbookNumber', {
+    search: customer.phone,
+  });
+
+  expect(passbookNumbers.sort()).toEqual(['1', '2', '3', '4', '5']);
+});

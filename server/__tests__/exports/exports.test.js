@@ -202,3 +202,14 @@ test.each(['en', 'ta'])(
     ]);
   },
 );
+
+test('overlapping exports each get a complete file', async () => {
+  await fetchBody(uploadRegister(shop, buildCsv()));
+
+  const files = await Promise.all([
+    downloadRecords('/exports/memberships'),
+    downloadRecords('/exports/memberships'),
+  ]);
+
+  expect(files.map(records => records.length)).toEqual([4, 4]);
+});

@@ -20,6 +20,10 @@ export const sendWorkbook = async (
   response,
   { sheet, locale, columns, batches = [], formatRow },
 ) => {
+  // The client may have disconnected while the export was queued.
+  if (response.destroyed) {
+    return;
+  }
   const worker = new Worker(WORKER_URL, {
     workerData: { sheet, locale, columns },
     stdout: true,
