@@ -1,3 +1,5 @@
+const { maxWorkers } = require('./jest.server.config');
+
 // Without this, Expo replaces fetch with a mock whose responses have no body.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
@@ -29,6 +31,7 @@ const createProject = (platform, testMatch) => ({
 
 module.exports = {
   testTimeout: 120000,
+  maxWorkers,
   projects: [
     createProject('android', ['**/*.test.js']),
     createProject('ios', ['**/{acceptance,native}/*.test.js']),

@@ -2,6 +2,7 @@ export default {
   globalSetup: './support/buildPreview.js',
   maxConcurrency: 2,
   testMatch: ['**/*.test.js'],
+  maxWorkers: 2,
   testTimeout: 180000,
   transform: {},
 };
