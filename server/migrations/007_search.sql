@@ -55,13 +55,15 @@ LANGUAGE sql IMMUTABLE AS $$
   SELECT list_word_terms('name', holder_name) || list_word_terms('passbook', passbook_number);
 $$;
 
--- Inserts are indexed once per statement, so that an import stays fast.
+-- Inserts are indexed once per statement and in term order, so that an import stays fast.
 CREATE FUNCTION index_new_customers() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   -- OFFSET 0 keeps the cached plan a lookup by key, whatever the row count.
   INSERT INTO search_terms
-  SELECT c.shop_id, unnest(list_customer_terms(c.name, u.phone)), c.user_id, c.user_id
-  FROM new_rows c, LATERAL (SELECT phone FROM users WHERE id = c.user_id OFFSET 0) u;
+  SELECT c.shop_id, unnest(list_customer_terms(c.name, u.phone)) COLLATE "C" AS term,
+    c.user_id, c.user_id
+  FROM new_rows c, LATERAL (SELECT phone FROM users WHERE id = c.user_id OFFSET 0) u
+  ORDER BY term;
   RETURN NULL;
 END;
 $$;
@@ -71,8 +73,9 @@ CREATE TRIGGER shop_customers_search_insert AFTER INSERT ON shop_customers
 CREATE FUNCTION index_new_memberships() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO search_terms
-  SELECT shop_id, unnest(list_membership_terms(holder_name, passbook_number)), id, customer_id
-  FROM new_rows;
+  SELECT shop_id, unnest(list_membership_terms(holder_name, passbook_number)) COLLATE "C" AS term,
+    id, customer_id
+  FROM new_rows ORDER BY term;
   RETURN NULL;
 END;
 $$;
