@@ -6,6 +6,11 @@ import {
 } from '../../../dev/testing/registers.js';
 import { queryRows } from '../../src/db/query.js';
 
+export const listShopRows = (server, shop, table) =>
+  queryRows(server.context.pool, `SELECT * FROM ${table} WHERE shop_id = $1`, [
+    shop.id,
+  ]);
+
 export const listStoredPassbooks = (server, shop) =>
   queryRows(
     server.context.pool,
