@@ -8,6 +8,7 @@ const LONG_TEXTS = {
   holderName: LONG_PERSON_NAME,
   nomineeName: LONG_PERSON_NAME,
   recordedByName: LONG_PERSON_NAME,
+  verifiedByName: LONG_PERSON_NAME,
   schemeName: 'Swarna Lakshmi தங்கமலர் சேமிப்புத் திட்டம் 11 + 1',
   address:
     '128 South Avani Moola Street, Near Meenakshi Temple, Madurai 625001',

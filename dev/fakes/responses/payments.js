@@ -12,7 +12,7 @@ const QUEUE_TOTALS = { paymentCount: 1, total: 1000, cashTotal: 1000 };
 
 export default {
   'GET /payments': { items: [PAYMENT], nextCursor: null },
-  'GET /payments/:id': QUEUED_PAYMENT,
+  'GET /payments/:id': { ...QUEUED_PAYMENT, verifiedByName: null },
   'GET /verify-queue': {
     items: [QUEUED_PAYMENT],
     nextCursor: null,

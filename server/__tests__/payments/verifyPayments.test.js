@@ -42,6 +42,16 @@ test('verification credits the membership', async () => {
   });
 });
 
+test('a verified payment names its verifier', async () => {
+  const payment = await createPendingPayment(shop, membership);
+
+  await requestVerification(shop.manager, payment);
+
+  expect(await fetchPayment(shop.owner, payment)).toMatchObject({
+    verifiedByName: 'Divya',
+  });
+});
+
 test('the last instalment completes the membership', async () => {
   await requestBatchVerification(
     shop,

@@ -37,6 +37,12 @@ test('a manual payment is verified in one tap', async () => {
   expect(await screen.findByText('₹1,000 verified')).toBeOnTheScreen();
 });
 
+test('a verified payment shows its verifier', async () => {
+  await openPayment('owner', { ...PAYMENT, verifiedByName: 'Divya' });
+
+  expect(screen.getByText('Divya')).toBeOnTheScreen();
+});
+
 describe.each([
   {
     action: 'Verify',

@@ -61,6 +61,7 @@ const listDetails = (t, payment, locale) => {
       label: t('payments.detail.recordedAt'),
       value: formatDateTime(payment.createdAt, locale),
     },
+    { label: t('payments.detail.verifiedBy'), value: payment.verifiedByName },
     {
       label: t('payments.detail.verifiedAt'),
       value: verifiedAt && formatDateTime(verifiedAt, locale),

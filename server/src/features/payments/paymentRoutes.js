@@ -14,16 +14,14 @@ import { z } from 'zod';
 import { createPageSchema, sortKeySchema } from '../../pagination.js';
 import { parseInput } from '../../validation.js';
 import {
-  requireCustomerOrStaff,
   requireMembershipPermission,
   requirePaymentPermission,
   requirePermission,
 } from '../access/authorize.js';
 import { rejectPayment, reversePayment } from './cancelPayment.js';
+import { getPaymentDetail } from './getPaymentDetail.js';
 import { parseIdempotency } from './idempotency.js';
 import { getVerifyQueue, listPayments } from './listPayments.js';
-import { listPaymentFlags } from './paymentFlagQueries.js';
-import { getPayment } from './paymentQueries.js';
 import { recordPayments } from './recordPayments.js';
 import {
   verifyPaymentAsStaff,
@@ -103,13 +101,9 @@ export const registerPaymentRoutes = ({ router }, context) => {
   );
 
   router.get('/payments/:id', async (request, response) => {
-    const payment = await getPayment(pool, request.params.id);
-    await requireCustomerOrStaff(pool, request.user, payment);
-    // A flag would tell a customer that another customer used the same reference.
-    const hasFlags =
-      payment.status === 'pending' && payment.customerId !== request.user.id;
-    const flags = hasFlags ? await listPaymentFlags(pool, payment.id) : [];
-    response.json({ ...payment, flags });
+    response.json(
+      await getPaymentDetail(pool, request.user, request.params.id),
+    );
   });
 
   router.post('/payments/verify', async (request, response) => {

@@ -18,6 +18,13 @@ export const findOrCreateUserId = async (db, phone, now) => {
   return id;
 };
 
+export const getUserName = async (db, userId) => {
+  const { name } = await queryRow(db, 'SELECT name FROM users WHERE id = $1', [
+    userId,
+  ]);
+  return name;
+};
+
 /** Returns the user with their active and invited staff roles. */
 export const findUserWithRoles = (db, userId) =>
   queryRow(
