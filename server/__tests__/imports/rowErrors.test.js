@@ -39,7 +39,7 @@ const INVALID_ROWS = [
     'name',
     'TOO_LONG',
   ],
-  ['4,Uma,9.00E+09,Monthly 11,04/09/2026,4,4000,,', 'mobile', 'INVALID_PHONE'],
+  ['4,Uma,9.00E+09,Monthly 11,04/09/2026,4,4000,,', 'mobile', 'DIGITS_LOST'],
   ['5,Total,,Monthly 11,04/09/2026,4,4000,,', 'mobile', 'REQUIRED'],
   [
     '6,Uma,9000000201,Silver 12,04/09/2026,4,4000,,',
@@ -102,6 +102,11 @@ const INVALID_ROWS = [
     '19,Uma,9000000201,Monthly 11,04/09/2026,4,4000,,#REF!',
     'holderName',
     'FORMULA_ERROR',
+  ],
+  [
+    '20,Uma,900000020,Monthly 11,04/09/2026,4,4000,,',
+    'mobile',
+    'INVALID_PHONE',
   ],
   [
     '1.2E+11,Uma,9000000201,Monthly 11,04/09/2026,4,4000,,',

@@ -57,6 +57,12 @@ const createDateParser = isDate1904 => {
   };
 };
 
+const rejectLostDigits = schema =>
+  z
+    .string()
+    .refine(text => !SCIENTIFIC_NOTATION.test(text), 'DIGITS_LOST')
+    .pipe(schema);
+
 const rejectLostCharacters = schema =>
   schema.refine(text => !LOST_CHARACTERS.test(text), 'TEXT_CORRUPTED');
 
@@ -64,13 +70,10 @@ const rejectLostCharacters = schema =>
 export const createCellSchemas = ({ today, isDate1904 }) => ({
   passbookNumber: z.preprocess(
     removeNumberFormat,
-    createLineSchema(MAX_PASSBOOK_NUMBER_LENGTH).refine(
-      text => !SCIENTIFIC_NOTATION.test(text),
-      'DIGITS_LOST',
-    ),
+    rejectLostDigits(createLineSchema(MAX_PASSBOOK_NUMBER_LENGTH)),
   ),
   name: rejectLostCharacters(nameSchema),
-  mobile: z.preprocess(removeNumberFormat, phoneSchema),
+  mobile: z.preprocess(removeNumberFormat, rejectLostDigits(phoneSchema)),
   scheme: z.string(),
   startDate: z.preprocess(
     createDateParser(isDate1904),
