@@ -182,6 +182,12 @@ describe('a join request', () => {
       { role, params: { status: 'pending' } },
     );
 
+  test("shows the customer's phone number", async () => {
+    await openRequestList('manager');
+
+    expect(await screen.findByText('90000 00004')).toBeOnTheScreen();
+  });
+
   test('is approved from its row', async () => {
     await openRequestList('manager');
 

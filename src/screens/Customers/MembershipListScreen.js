@@ -6,8 +6,7 @@ import { useViewCustomersAction } from '../../features/customers/customerActions
 import { useGetMembershipsInfiniteQuery } from '../../features/memberships/membershipsApi';
 import { useStaffRole } from '../../features/session/sessionHooks';
 import { DueCard } from './components/DueCard';
-import { MembershipActions } from './components/MembershipActions';
-import { MembershipCard } from './components/MembershipCard';
+import { JoinRequestCard } from './components/JoinRequestCard';
 
 const LIST_ICONS = {
   dueToday: 'calendar-check-outline',
@@ -18,11 +17,7 @@ const LIST_ICONS = {
 
 const renderDueCard = ({ item }) => <DueCard membership={item} />;
 
-const renderJoinRequest = ({ item }) => (
-  <MembershipCard membership={item}>
-    <MembershipActions membership={item} />
-  </MembershipCard>
-);
+const renderJoinRequest = ({ item }) => <JoinRequestCard membership={item} />;
 
 /** route.params is { dueStatus }, or { status: 'pending' } for the join requests. */
 export const MembershipListScreen = ({ route }) => {
