@@ -26,7 +26,7 @@ export const Sheet = ({ title, footer, onClose, children }) => {
       containerStyle={styles.sheet}
     >
       <Row spread style={styles.header}>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant="title" style={styles.title}>
           {title}
         </AppText>
         <IconButton
@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
+  title: { paddingVertical: spacing.sm },
   scrollView: { flexShrink: 1 },
   footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
