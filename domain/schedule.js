@@ -53,6 +53,9 @@ export const countOverdueInstalments = (membership, today) => {
   ).filter(dueDate => dueDate < today).length;
 };
 
+export const isMatured = ({ status, maturityDate }, today) =>
+  status === 'completed' && maturityDate <= today;
+
 const getMaturityDate = ({ startDate, months }, finalPaymentDate) => {
   const scheduledDate = addMonths(startDate, months);
   if (!finalPaymentDate) {

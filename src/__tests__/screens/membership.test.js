@@ -80,6 +80,22 @@ test('a matured passbook tells the customer to visit the shop', async () => {
   ).toBeOnTheScreen();
 });
 
+test.each([
+  ['2027-01-08', 'Matured'],
+  ['2027-01-09', 'Matures'],
+])(
+  'maturityDate %s has the label "%s"',
+  async (maturityDate, expectedLabel) => {
+    await renderMembership({
+      status: 'completed',
+      nextDueDate: null,
+      maturityDate,
+    });
+
+    expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+  },
+);
+
 test('a due instalment at a shop with no online payment says where to pay', async () => {
   await renderMembership({
     shop: { ...MEMBERSHIP_DETAIL.shop, paymentMethods: [] },

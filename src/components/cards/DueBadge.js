@@ -1,7 +1,10 @@
-import { countOverdueInstalments } from '@ponthuli/domain/schedule.js';
+import {
+  countOverdueInstalments,
+  isMatured,
+} from '@ponthuli/domain/schedule.js';
 import { useTranslation } from 'react-i18next';
 import { describeInstalment } from '../../features/savings/describeInstalment';
-import { isDueSoon, isMatured } from '../../features/savings/membershipState';
+import { isDueSoon } from '../../features/savings/membershipState';
 import { getToday } from '../../utils/today';
 import { Badge } from '../common';
 
@@ -49,7 +52,9 @@ const describeMembership = (t, membership, today) => {
     return {
       tone: 'success',
       label: t(
-        isMatured(membership) ? 'savings.due.matured' : 'savings.due.matures',
+        isMatured(membership, getToday())
+          ? 'savings.due.matured'
+          : 'savings.due.matures',
         { date: maturityDate },
       ),
     };

@@ -12,9 +12,6 @@ const REJECTED_REQUEST_VISIBLE_DAYS = 14;
 export const isDueSoon = ({ nextDueDate }) =>
   nextDueDate !== null && nextDueDate <= addDays(getToday(), DUE_SOON_DAYS);
 
-export const isMatured = ({ status, maturityDate }) =>
-  status === 'completed' && maturityDate <= getToday();
-
 const isRecentRejectedRequest = ({ status, createdAt }) =>
   status === 'rejected' &&
   addDays(toBusinessDate(createdAt), REJECTED_REQUEST_VISIBLE_DAYS) >=

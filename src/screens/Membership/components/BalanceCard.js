@@ -1,7 +1,10 @@
 import { calculateMembershipBonus } from '@ponthuli/domain/bonus.js';
 import { formatDate } from '@ponthuli/domain/format.js';
 import { formatRupees, multiplyAmount } from '@ponthuli/domain/money.js';
-import { countUnpaidInstalments } from '@ponthuli/domain/schedule.js';
+import {
+  countUnpaidInstalments,
+  isMatured,
+} from '@ponthuli/domain/schedule.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { HeroFigure } from '../../../components/cards/HeroFigure';
@@ -82,7 +85,11 @@ export const BalanceCard = ({ membership }) => {
         )}
         {!isClosed && (
           <HeroFigure
-            label={t('savings.matures')}
+            label={t(
+              isMatured(membership, getToday())
+                ? 'savings.matured'
+                : 'savings.matures',
+            )}
             value={formatDate(membership.maturityDate, locale)}
           />
         )}

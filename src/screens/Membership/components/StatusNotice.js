@@ -1,10 +1,11 @@
+import { isMatured } from '@ponthuli/domain/schedule.js';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/common';
 import {
   canPayFromApp,
   isDueSoon,
-  isMatured,
 } from '../../../features/savings/membershipState';
+import { getToday } from '../../../utils/today';
 
 const describeJoinRequest = (t, { status, rejectReason }) =>
   status === 'pending'
@@ -21,7 +22,7 @@ const describeJoinRequest = (t, { status, rejectReason }) =>
       };
 
 const describeCustomerStep = (t, membership) => {
-  if (isMatured(membership)) {
+  if (isMatured(membership, getToday())) {
     return {
       tone: 'gold',
       icon: 'gift-outline',
