@@ -67,7 +67,7 @@ export const DesignDetailScreen = ({ route }) => {
   return (
     <QueryScreen
       query={query}
-      title={query.currentData?.shopName ?? ''}
+      title={query.currentData?.shopName ?? t('catalogue.design')}
       renderFooter={renderContactButtons}
     >
       {design => (

@@ -32,7 +32,7 @@ export const CustomerProfile = ({
       <Row>
         <Avatar name={name} size={56} />
         <Column fill>
-          <AppText variant="title">{name}</AppText>
+          <AppText variant="heading">{name}</AppText>
           {address && <AppText color={colors.textSecondary}>{address}</AppText>}
         </Column>
       </Row>

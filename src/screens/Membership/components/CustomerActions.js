@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Row } from '../../../components/common';
 import { PayNowButton } from '../../../components/pay/PayNowButton';
-import { canPayFromApp } from '../../../features/savings/membershipState';
 import { BillsButton } from './BillsButton';
 
 const FINAL_STATUSES = ['completed', 'closed', 'rejected'];
@@ -16,12 +15,7 @@ export const CustomerActions = ({ membership }) => {
 
   return (
     <Row gap="sm" wrap>
-      {startDate !== null && (
-        <BillsButton
-          membership={membership}
-          fill={!canPayFromApp(membership, shop) && !canJoinAgain}
-        />
-      )}
+      {startDate !== null && <BillsButton membership={membership} />}
       <PayNowButton fill hasAmountLabel membership={membership} shop={shop} />
       {canJoinAgain && (
         <Button

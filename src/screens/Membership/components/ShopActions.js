@@ -16,10 +16,7 @@ export const ShopActions = ({ membership }) => {
 
   return (
     <Row gap="sm" wrap>
-      <BillsButton
-        membership={membership}
-        fill={!canRecordPayment && !canClose}
-      />
+      <BillsButton membership={membership} />
       {canRecordPayment && (
         <Button
           fill
